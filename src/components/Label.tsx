@@ -1,0 +1,46 @@
+import type { ColorRole } from "@scenelamp/contract/palette";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { typeScale, useColors } from "../app/theme";
+
+export const MAX_FONT_SCALE = 1.6;
+
+interface LabelProps extends TextProps {
+  size?: keyof typeof typeScale;
+  color?: ColorRole;
+  strong?: boolean;
+  centered?: boolean;
+  /** For numbers that change, so that their neighbours hold still. */
+  tabular?: boolean;
+}
+
+export function Label({
+  size = "body",
+  color = "ink",
+  strong,
+  centered,
+  tabular,
+  style,
+  ...rest
+}: LabelProps) {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...rest}
+      style={[
+        typeScale[size],
+        { color: colors[color] },
+        strong && styles.strong,
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strong: { fontWeight: "600" },
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

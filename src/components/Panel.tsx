@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { radius, space, themedStyles, TOUCH_SIZE } from "../app/theme";
+import { CrashGuard } from "./CrashGuard";
+import { Label } from "./Label";
+
+/** The rounded surface that a screen puts round a feature's panel. It fills the room it is given. */
+export function Panel({ children, style, ...rest }: ViewProps) {
+  return (
+    <View {...rest} style={[useStyles().panel, style]}>
+      <CrashGuard>{children}</CrashGuard>
+    </View>
+  );
+}
+
+interface PanelHeaderProps {
+  title: string;
+  /** Quiet text after the title. */
+  detail?: string | null;
+  /** Buttons at the header's end. */
+  children?: ReactNode;
+}
+
+export function PanelHeader({ title, detail, children }: PanelHeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Label role="heading" size="title" numberOfLines={1}>
+          {title}
+        </Label>
+        <Label size="caption" color="quiet" numberOfLines={1} style={styles.detail}>
+          {detail}
+        </Label>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: { flex: 1, overflow: "hidden", borderRadius: radius.panel, backgroundColor: colors.panel },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TOUCH_SIZE + 2,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  titles: { flex: 1, flexDirection: "row", alignItems: "baseline", gap: space.sm },
+  detail: { flex: 1 },
+}));

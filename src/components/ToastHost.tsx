@@ -1,0 +1,79 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { radius, space, themedStyles } from "../app/theme";
+import { useCore } from "../shared/core";
+import type { ShownToast } from "../shared/toasts";
+import { Button, IconButton } from "./Button";
+import { Icon } from "./Icon";
+import { Label } from "./Label";
+import { useIsTopLayer } from "./layers";
+import { NOTICE_TONES } from "./Notice";
+
+const TAB_BAR_CLEARANCE = 64;
+
+function ToastView({ toast }: { toast: ShownToast }) {
+  const { t } = useTranslation();
+  const { toasts } = useCore();
+  const styles = useStyles();
+  const text = toast.text(t);
+  const { icon, color } = NOTICE_TONES[toast.tone];
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  return (
+    <View testID="toast" role={toast.tone === "error" ? "alert" : "status"} style={styles.toast}>
+      <Icon name={icon} color={color} />
+      <Label style={styles.text}>{text}</Label>
+      {toast.action && (
+        <Button
+          kind="plain"
+          label={toast.action.label(t)}
+          onPress={() => toasts.runAction(toast.id)}
+          style={styles.action}
+        />
+      )}
+      <IconButton icon="close" label={t("common.dismiss")} onPress={() => toasts.dismiss(toast.id)} />
+    </View>
+  );
+}
+
+/** A modal covers everything under it, so each layer has a host and only the top one draws. */
+export function ToastHost() {
+  const shown = useStore(useCore().toasts.store, (state) => state.shown);
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  if (!useIsTopLayer()) return null;
+  return (
+    <View style={[styles.host, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+      {shown.map((toast) => (
+        <ToastView key={toast.id} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  host: {
+    position: "absolute",
+    left: space.md,
+    right: space.md,
+    alignItems: "center",
+    gap: space.sm,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    width: "100%",
+    maxWidth: 480,
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.panel,
+    backgroundColor: colors.well,
+    boxShadow: `0 6px 24px -6px ${colors.scrim}`,
+  },
+  text: { flex: 1, paddingLeft: 10, paddingVertical: 14 },
+  action: { paddingHorizontal: space.sm },
+}));

@@ -1,0 +1,3 @@
+import type { lights as english } from "../en/lights";
+
+export const lights: typeof english = {};

@@ -1,0 +1,3 @@
+import type { mixer as english } from "../en/mixer";
+
+export const mixer: typeof english = {};

@@ -1,0 +1,3 @@
+import type { rank as english } from "../en/rank";
+
+export const rank: typeof english = {};

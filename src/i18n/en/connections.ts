@@ -1,0 +1,1 @@
+export const connections = { title: "Connect to OBS" };

@@ -1,0 +1,5 @@
+export const settings = {
+  quickMessages: { title: "Quick messages" },
+  links: { title: "PC links" },
+  sounds: { title: "Sounds" },
+};
