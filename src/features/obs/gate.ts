@@ -1,0 +1,92 @@
+import { LinkInterrupted } from "./errors";
+import type { ObsEventType } from "./protocol";
+
+/** With the heartbeat's second, a frozen PC is noticed within 6 s, and a 3 s stall drops nothing. */
+const ANSWER_TIMEOUT_MS = 4500;
+const QUIET_AFTER_REMOVAL_MS = 500;
+/** A script that removes items without pause must not lock the remote out. */
+const LONGEST_ITEM_HOLD_MS = 1000;
+
+const REMOVALS = new Set<ObsEventType>(["SceneRemoved", "InputRemoved", "SceneItemRemoved"]);
+const STRUCTURE_CHANGE = /(Removed|Created|NameChanged|ListChanged|Reindexed)$/;
+
+export const GATE_EVENTS = [...REMOVALS];
+
+/**
+ * Every request and event of one session passes here, because OBS can crash when it is asked
+ * anything while it tears scenes down. A quit looks like removals until its very end, so removals
+ * and requests both wait for a quiet moment.
+ */
+export function createGate(onSilence: () => void) {
+  const unanswered = new Set<() => void>();
+  let isShut = false;
+  let hold: {
+    since: number;
+    timer: ReturnType<typeof setTimeout>;
+    events: (() => void)[];
+    requests: (() => void)[];
+  } | null = null;
+
+  function release() {
+    const held = hold ? [...hold.events, ...hold.requests] : [];
+    hold = null;
+    held.forEach((run) => run());
+  }
+
+  function awaitQuiet(type: ObsEventType) {
+    if (hold && type === "SceneItemRemoved" && Date.now() - hold.since > LONGEST_ITEM_HOLD_MS) return;
+    clearTimeout(hold?.timer);
+    hold = {
+      since: Date.now(),
+      events: [],
+      requests: [],
+      ...hold,
+      timer: setTimeout(release, QUIET_AFTER_REMOVAL_MS),
+    };
+  }
+
+  return {
+    passRequest<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+      if (isShut) return Promise.reject(new LinkInterrupted());
+      return new Promise((resolve, reject) => {
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        const finish = () => {
+          clearTimeout(timer);
+          unanswered.delete(interrupt);
+        };
+        const interrupt = () => {
+          finish();
+          reject(new LinkInterrupted());
+        };
+        const start = () => {
+          timer = setTimeout(onSilence, ANSWER_TIMEOUT_MS);
+          void send().then(resolve, reject).finally(finish);
+        };
+        unanswered.add(interrupt);
+        if (hold) hold.requests.push(start);
+        else start();
+      });
+    },
+
+    passEvent(type: ObsEventType, deliver: () => void) {
+      if (isShut) return;
+      if (REMOVALS.has(type)) awaitQuiet(type);
+      if (hold && STRUCTURE_CHANGE.test(type)) hold.events.push(deliver);
+      else deliver();
+    },
+
+    /** Drops whatever is held or unanswered, and lets nothing through until `open`. */
+    shut() {
+      isShut = true;
+      clearTimeout(hold?.timer);
+      hold = null;
+      unanswered.forEach((interrupt) => interrupt());
+    },
+
+    open() {
+      isShut = false;
+    },
+  };
+}
+
+export type Gate = ReturnType<typeof createGate>;
