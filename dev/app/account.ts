@@ -1,0 +1,3 @@
+import type { AccountServices } from "../../src/features/account";
+
+export const accountStandIns = (): AccountServices => ({});

@@ -1,0 +1,3 @@
+import type { ChatServices } from "../../src/features/chat";
+
+export const chatStandIns = (): ChatServices => ({});

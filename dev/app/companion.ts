@@ -1,0 +1,3 @@
+import type { CompanionServices } from "../../src/features/companion";
+
+export const companionStandIns = (): CompanionServices => ({});

@@ -1,0 +1,3 @@
+import type { ConnectionServices } from "../../src/features/connections";
+
+export const connectionStandIns = (): ConnectionServices => ({});

@@ -1,0 +1,3 @@
+import type { LightServices } from "../../src/features/lights";
+
+export const lightStandIns = (): LightServices => ({});

@@ -1,0 +1,3 @@
+import type { RankServices } from "../../src/features/rank";
+
+export const rankStandIns = (): RankServices => ({});

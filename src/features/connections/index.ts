@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { featureContext } from "../../shared/featureContext";
+
+export type ConnectionServices = object;
+export const connectionServices = (): ConnectionServices => ({});
+export const createConnections = (_needs: object) => Promise.resolve({});
+export const [ConnectionsContext] = featureContext<object>("connections");
+export const ConnectionsGroup = () => null;
+export const LinkBanner = () => null;
+export const ConnectionTitle = (_props: { detail?: ReactNode }) => null;
+export const LinkRequired = ({ children }: { children: ReactNode }) => children;

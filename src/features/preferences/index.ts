@@ -1,0 +1,2 @@
+export { PreferenceGroups } from "./PreferenceGroups";
+export { createPreferences, PreferencesContext, type Preferences } from "./store";

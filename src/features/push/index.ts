@@ -1,0 +1,2 @@
+export type PushServices = object;
+export const startPush = (_needs: object) => undefined;

@@ -1,0 +1,24 @@
+import { onTestFinished } from "vitest";
+import { createStore } from "zustand/vanilla";
+import { createTranslator } from "../../src/i18n/translator";
+import { createCore } from "../../src/shared/core";
+import { createMemoryStore } from "../../src/features/demo/memoryStore";
+
+const { t } = createTranslator("en");
+
+/** A device in memory. Pass an earlier core's `storage` and `secrets` to restart the app on it. */
+export function createTestCore(overrides = {}) {
+  const { core, dispose } = createCore({
+    storage: createMemoryStore(),
+    secrets: createMemoryStore(),
+    newId: () => crypto.randomUUID(),
+    foreground: createStore(() => true),
+    online: createStore(() => true),
+    haptic: () => {},
+    keepAwake: () => () => {},
+    ...overrides,
+  });
+  onTestFinished(dispose);
+  const toastTexts = () => core.toasts.store.getState().shown.map((toast) => toast.text(t));
+  return { ...core, dispose, toastTexts };
+}

@@ -1,0 +1,27 @@
+/** A finger on the middle of `locator`. Playwright itself can only tap. */
+export async function touchDown(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  const box = await locator.boundingBox();
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const page = locator.page();
+  const devtools = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) => devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await send("touchStart", [start]);
+  return {
+    async slide(dx, dy, steps = 10) {
+      for (let step = 1; step <= steps; step++) {
+        await send("touchMove", [{ x: start.x + (dx * step) / steps, y: start.y + (dy * step) / steps }]);
+      }
+    },
+    async lift() {
+      await send("touchEnd", []);
+      await devtools.detach();
+    },
+  };
+}
+
+export async function hold(locator, milliseconds) {
+  const finger = await touchDown(locator);
+  await locator.page().waitForTimeout(milliseconds);
+  await finger.lift();
+}
