@@ -53,7 +53,7 @@ export function Segmented<Value>({
 
 const useStyles = themedStyles((colors) => ({
   track: { flexDirection: "row", borderRadius: radius.control, backgroundColor: colors.well },
-  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
+  target: { flex: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: "center",

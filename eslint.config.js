@@ -6,7 +6,7 @@ const source = ["index.ts", "App.tsx", "{src,contract,server,website,companion,d
 const missingOnHermes = "Hermes does not have it.";
 
 export default defineConfig(
-  globalIgnores(["**/dist", "**/.expo", "ios", "android", "test-results", "playwright-report"]),
+  globalIgnores(["**/dist", "**/.*/", "ios", "android", "test-results", "playwright-report"]),
   expo,
   {
     // tsc and dependency-cruiser already resolve every import, in a fraction of the time.
@@ -62,6 +62,7 @@ export default defineConfig(
     rules: {
       // Playwright's fixtures call their callback `use`, and Node reads its environment freely.
       "react-hooks/rules-of-hooks": "off",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "expo/no-dynamic-env-var": "off",
       "expo/no-env-var-destructuring": "off",
     },
