@@ -1,0 +1,3 @@
+export * from "./problems";
+export { codePoints } from "./rule";
+export * from "./rules";
