@@ -1,0 +1,2 @@
+export { BRIGHTNESS, bridgeIdSchema, bridgeKeySchema, httpRequestOf, type BridgeCall } from "./calls";
+export * from "./relay";

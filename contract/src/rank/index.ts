@@ -1,0 +1,2 @@
+export * from "./playerId";
+export * from "./report";
