@@ -1,0 +1,4 @@
+export * from "./frames";
+export * from "./linking";
+export * from "./log";
+export * from "./model";
