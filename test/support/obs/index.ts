@@ -1,0 +1,1 @@
+export { startFakeObs } from "./fake";
