@@ -1,0 +1,3 @@
+export { createLeaderboard } from "./leaderboard";
+export { rankSettingsSchema } from "./settings";
+export type { RankSource } from "./source";
