@@ -1,0 +1,4 @@
+export * from "./music";
+export * from "./pairing";
+export * from "./refusal";
+export * from "./sounds";
