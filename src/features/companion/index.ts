@@ -1,9 +1,9 @@
-import { featureContext } from "../../shared/featureContext";
-
-export type CompanionServices = object;
-export const companionServices = (): CompanionServices => ({});
-export const createCompanion = (_needs: object) => Promise.resolve({});
-export const [CompanionContext] = featureContext<object>("companion");
+export { companionServices, type CompanionClient, type CompanionServices } from "./client";
+export { createCompanion, type Companion } from "./companion";
+export { CompanionFailure } from "./failure";
+export { CompanionContext, useCompanion, useCompanionHint } from "./hooks";
+export { keepPairing } from "./pairedPc";
+export { SoundBrowserButton } from "./SoundBrowserButton";
 export const MusicCard = () => null;
 export const LinksCard = () => null;
 export const CompanionGroup = () => null;

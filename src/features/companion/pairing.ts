@@ -1,0 +1,41 @@
+import type { PairingRequest } from "@scenelamp/contract/companion";
+import type { Core } from "../../shared/core";
+import { openRecord } from "../../shared/storedRecord";
+import type { CompanionClient, CompanionServices, PcAddress } from "./client";
+import { dropPairing, keepPairing, PC_RECORD, SECRET_KEY, type Pc } from "./pairedPc";
+import type { PcLink } from "./pcLink";
+
+export async function restorePairing(needs: Core & CompanionServices, link: PcLink) {
+  const { companionAt, secrets } = needs;
+
+  function switchTo(pc: Pc | null, client: CompanionClient | null) {
+    // A PC that is off cannot be told. It lists the device until someone revokes it there.
+    link
+      .client()
+      ?.unpair()
+      .catch(() => {});
+    link.attach(pc, client);
+  }
+
+  async function pair({ host, port }: PcAddress, request: PairingRequest) {
+    const { name, secret } = await companionAt({ host, port }).pair(request);
+    const pc = { host, port, name };
+    await keepPairing(needs, pc, secret);
+    switchTo(pc, companionAt(pc, secret));
+  }
+
+  async function unpair() {
+    try {
+      await dropPairing(needs);
+      switchTo(null, null);
+    } catch {
+      needs.toasts.show({ tone: "error", topic: "storage", text: (t) => t("common.storageFailed") });
+    }
+  }
+
+  const { pc } = (await openRecord(needs, PC_RECORD)).getState();
+  const secret = pc && (await secrets.get(SECRET_KEY));
+  link.attach(pc, pc && secret ? companionAt(pc, secret) : null);
+
+  return { pair, unpair };
+}
