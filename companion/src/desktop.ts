@@ -1,4 +1,5 @@
-import type { MusicAction, Track } from "@scenelamp/contract/companion";
+import type { MusicAction } from "@scenelamp/contract/companion";
+import type { Track } from "@scenelamp/contract/music";
 
 /** Shorter than the app's own time-out, so a stuck player does not make the whole PC look unreachable. */
 export const MUSIC_TIMEOUT_MS = 3000;

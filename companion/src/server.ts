@@ -3,7 +3,7 @@ import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import type { Config } from "./config";
 import type { Desktop } from "./desktop";
-import { hueRoutes } from "./hue";
+import { hueRelay, type HueTrust } from "./hue";
 import { linkRoutes } from "./links/routes";
 import { musicRoutes } from "./music/routes";
 import { createPairingCode } from "./pairing/code";
@@ -21,7 +21,7 @@ export interface CompanionParts {
   config: Config;
   desktop: Desktop;
   now?: () => number;
-  hue?: Parameters<typeof hueRoutes>[1];
+  hueTrust: HueTrust;
 }
 
 /** Browsers name the page behind every request that could change something. The app names none. */
@@ -45,7 +45,7 @@ function guarded(
   });
 }
 
-export function createCompanionServer({ name, config, desktop, now = Date.now, hue = {} }: CompanionParts) {
+export function createCompanionServer({ name, config, desktop, hueTrust, now = Date.now }: CompanionParts) {
   const code = createPairingCode(now);
   const devices = createDevices(config, now);
   if (devices.list().length === 0) code.renew();
@@ -65,7 +65,7 @@ export function createCompanionServer({ name, config, desktop, now = Date.now, h
       paired.register(musicRoutes, { desktop });
       paired.register(soundRoutes, { config, player: desktop.sounds });
       paired.register(linkRoutes, { desktop });
-      paired.register(hueRoutes, hue);
+      paired.register(hueRelay(hueTrust));
     });
   });
   return app;

@@ -1,21 +1,15 @@
-import { MAX_TRACK_TEXT_LENGTH, musicActionSchema, type PcStatus } from "@scenelamp/contract/companion";
+import { musicActionSchema, type PcStatus } from "@scenelamp/contract/companion";
+import { trackSchema } from "@scenelamp/contract/music";
 import type { FastifyPluginCallbackZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 import type { Desktop, PlayerReading } from "../desktop";
 
-/** Tags hold anything, and the cut may split an emoji. */
-const tidy = (text: string) =>
-  text
-    .slice(0, MAX_TRACK_TEXT_LENGTH)
-    .replace(/[\p{Control}\p{Surrogate}]+/gu, " ")
-    .trim();
-
 function describe(reading: PlayerReading | null): Pick<PcStatus, "track" | "progress"> {
   if (!reading) return { track: null, progress: null };
-  const { title, artist, playing, durationMs } = reading;
+  const { durationMs } = reading;
   const positionMs = Math.min(Math.max(reading.positionMs, 0), durationMs);
   return {
-    track: { title: tidy(title), artist: tidy(artist), playing },
+    track: trackSchema.parse(reading),
     progress: durationMs > 0 ? { positionMs, durationMs } : null,
   };
 }

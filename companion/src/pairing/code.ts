@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { PAIRING_CODE_LENGTH } from "@scenelamp/contract/companion";
+import { CODE_LENGTH } from "@scenelamp/contract/input";
 import { Refusal } from "../refusal";
 
 const LIFETIME_MS = 10 * 60_000;
@@ -21,7 +21,7 @@ export function createPairingCode(now: () => number) {
   }
 
   function renew() {
-    const code = String(randomInt(10 ** PAIRING_CODE_LENGTH)).padStart(PAIRING_CODE_LENGTH, "0");
+    const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
     state = { phase: "open", code, expiresAt: now() + LIFETIME_MS, triesLeft: TRIES };
   }
 

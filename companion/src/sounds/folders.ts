@@ -1,16 +1,18 @@
 import { realpath, stat } from "node:fs/promises";
 import { homedir } from "node:os";
 import { isAbsolute, relative, resolve } from "node:path";
+import { checkInput, pathRule } from "@scenelamp/contract/input";
 import type { Config } from "../config";
-import { cleanPath, isNetworkPath } from "./paths";
+import { isNetworkPath } from "./paths";
 
 export const MAX_FOLDERS = 50;
 
 export type FolderProblem = "notWhole" | "network" | "missing" | "notAFolder" | "tooMany";
 
 export async function allowFolder(config: Config, text: string): Promise<FolderProblem | null> {
-  const path = cleanPath(text).replace(/^~(?=$|[\\/])/, homedir);
-  if (isNetworkPath(path)) return "network";
+  const checked = checkInput(pathRule, text.replace(/^\s*~(?=$|[\\/])/, homedir));
+  if (!checked.ok) return checked.problem === "pathOnNetwork" ? "network" : "notWhole";
+  const path = checked.value;
   if (!isAbsolute(path)) return "notWhole";
 
   const real = await realpath(path).catch(() => null);

@@ -1,5 +1,5 @@
 import system, { type PlatformPath } from "node:path";
-import { fileURLToPath } from "node:url";
+import { checkInput, pathRule } from "@scenelamp/contract/input";
 import { Refusal } from "../refusal";
 
 const AUDIO = /\.(mp3|wav|flac|ogg|oga|opus|m4a|aac|wma|aiff?)$/i;
@@ -7,17 +7,7 @@ const AUDIO = /\.(mp3|wav|flac|ogg|oga|opus|m4a|aac|wma|aiff?)$/i;
 export const isAudio = (file: string) => AUDIO.test(file);
 
 /** Windows signs in to whatever server such a path names, so it must not even be looked at. */
-export const isNetworkPath = (path: string) => /^([\\/]{2}|[\\/]\?\?[\\/]|[a-z][a-z\d+.-]+:)/i.test(path);
-
-/** Undoes what file managers add to a copied path: quotes, or a `file:` address. */
-export function cleanPath(text: string, rules: PlatformPath = system) {
-  const path = text.trim().replace(/^["'“„](.*)["'”“]$/, "$1");
-  try {
-    return /^file:/i.test(path) ? fileURLToPath(path, { windows: rules.sep === "\\" }) : path;
-  } catch {
-    return path;
-  }
-}
+export const isNetworkPath = (path: string) => /^[\\/]{2}/.test(path);
 
 export function isInside(folder: string, path: string, rules: PlatformPath = system) {
   const way = rules.relative(folder, path);
@@ -26,8 +16,9 @@ export function isInside(folder: string, path: string, rules: PlatformPath = sys
 
 /** Judges by the text alone, so that a refusal tells nothing about what is on the disk. */
 export function permittedPath(text: string, folders: string[], rules: PlatformPath = system) {
-  const path = cleanPath(text, rules);
-  if (isNetworkPath(path)) throw new Refusal("networkPath");
+  const checked = checkInput(pathRule, text);
+  if (!checked.ok) throw new Refusal(checked.problem === "pathOnNetwork" ? "networkPath" : "outsideFolders");
+  const path = checked.value;
   if (!rules.isAbsolute(path) || !folders.some((folder) => isInside(folder, path, rules)))
     throw new Refusal("outsideFolders");
   // On Windows "setup.exe:x.mp3" names a hidden stream of another file.

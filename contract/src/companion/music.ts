@@ -1,12 +1,5 @@
 import { z } from "zod";
-
-export const MAX_TRACK_TEXT_LENGTH = 300;
-
-const trackText = z.string().max(MAX_TRACK_TEXT_LENGTH);
-
-/** Players may leave the title or the artist empty. */
-export const trackSchema = z.object({ title: trackText, artist: trackText, playing: z.boolean() });
-export type Track = z.infer<typeof trackSchema>;
+import { trackSchema } from "../music";
 
 const progressSchema = z.object({ positionMs: z.number().min(0), durationMs: z.number().positive() });
 export type TrackProgress = z.infer<typeof progressSchema>;

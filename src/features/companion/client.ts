@@ -13,14 +13,10 @@ import {
 } from "@scenelamp/contract/companion";
 import axios, { type AxiosRequestConfig } from "axios";
 import { z } from "zod";
+import type { LanAddress } from "../../shared/lan/address";
 import { CompanionFailure } from "./failure";
 
 const TIMEOUT_MS = 6000;
-
-export interface PcAddress {
-  host: string;
-  port: number;
-}
 
 /** Scenelamp Companion on one PC. Every call rejects with a `CompanionFailure`. */
 export interface CompanionClient {
@@ -38,18 +34,18 @@ export interface CompanionClient {
 }
 
 export interface CompanionServices {
-  companionAt(address: PcAddress, secret?: string): CompanionClient;
+  companionAt(address: LanAddress, secret?: string): CompanionClient;
 }
 
 export function lanCompanion(
-  { host, port }: PcAddress,
+  { host, port }: LanAddress,
   secret?: string,
   timeout = TIMEOUT_MS,
 ): CompanionClient {
   async function call<Answer>(schema: z.ZodType<Answer>, request: AxiosRequestConfig) {
     const { status, data: body } = await axios
       .request<unknown>({
-        baseURL: `http://${host.includes(":") ? `[${host}]` : host}:${port}`,
+        baseURL: `http://${host}:${port}`,
         headers: secret ? { Authorization: `Bearer ${secret}` } : {},
         timeout,
         proxy: false,

@@ -10,7 +10,9 @@ const HELLO_TIMEOUT_MS = 2000;
 
 export type Companion = Awaited<ReturnType<typeof createCompanion>>;
 
-export async function createCompanion(needs: Core & CompanionServices) {
+export async function createCompanion(
+  needs: Core & CompanionServices & { account: object; settings: object },
+) {
   const link = createPcLink(needs);
   const store: Readable<CompanionState> = link.store;
 

@@ -1,7 +1,8 @@
 import type { PairingRequest } from "@scenelamp/contract/companion";
 import type { Core } from "../../shared/core";
+import type { LanAddress } from "../../shared/lan/address";
 import { openRecord } from "../../shared/storedRecord";
-import type { CompanionClient, CompanionServices, PcAddress } from "./client";
+import type { CompanionClient, CompanionServices } from "./client";
 import { dropPairing, keepPairing, PC_RECORD, SECRET_KEY, type Pc } from "./pairedPc";
 import type { PcLink } from "./pcLink";
 
@@ -17,7 +18,7 @@ export async function restorePairing(needs: Core & CompanionServices, link: PcLi
     link.attach(pc, client);
   }
 
-  async function pair({ host, port }: PcAddress, request: PairingRequest) {
+  async function pair({ host, port }: LanAddress, request: PairingRequest) {
     const { name, secret } = await companionAt({ host, port }).pair(request);
     const pc = { host, port, name };
     await keepPairing(needs, pc, secret);
