@@ -1,0 +1,91 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type TextInput } from "react-native";
+import { space } from "../../app/theme";
+import { Button } from "../../components/Button";
+import { Group } from "../../components/Group";
+import type { FoundObs } from "./discovery";
+import { BLANK_ENTRY, entryOf, type Entry } from "./entry";
+import { EntryFields } from "./EntryFields";
+import { FailureNotice } from "./FailureNotice";
+import { FoundGroup } from "./FoundGroup";
+import { useConnectedId, useDiscovery, useSavedConnections } from "./hooks";
+import { MoveOffer } from "./MoveOffer";
+import { savedAt, type ObsAddress } from "./savedConnections";
+import { SavedGroup } from "./SavedGroup";
+import { ScanButton } from "./ScanButton";
+import { useConnecting, type Origin } from "./useConnecting";
+import { useEntryForm } from "./useEntryForm";
+
+const ORIGINS = ["saved", "found", "form"] as const;
+
+/** Every way to an OBS: saved, found on the network, scanned or typed. */
+export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
+  const { t } = useTranslation();
+  const saved = useSavedConnections();
+  const connectedId = useConnectedId();
+  const discovery = useDiscovery();
+  const { start, attemptFrom, clearFailure } = useConnecting(onConnected);
+  const form = useEntryForm(BLANK_ENTRY, clearFailure);
+  const passwordRef = useRef<TextInput>(null);
+
+  function askForPassword(at: ObsAddress) {
+    const { address, port } = entryOf({ address: at, password: "" });
+    form.fill({ address, port });
+    passwordRef.current?.focus();
+  }
+
+  function choose(origin: Origin, address: ObsAddress) {
+    if (savedAt(saved, address)?.id === connectedId) return onConnected();
+    start(origin, { address }, (failure) => failure === "authentication" && askForPassword(address));
+  }
+
+  function chooseFound({ address, needsPassword }: FoundObs) {
+    if (!needsPassword || savedAt(saved, address)) return choose("found", address);
+    clearFailure();
+    askForPassword(address);
+  }
+
+  function submit(scanned?: Entry) {
+    const credentials = form.read(scanned);
+    if (credentials) start("form", credentials);
+  }
+
+  // Wherever the attempt began, a refused password is put right in the form.
+  const isPasswordRefused = ORIGINS.some((origin) => attemptFrom(origin)?.failure === "authentication");
+  const failureFrom = (origin: Origin) =>
+    !isPasswordRefused && <FailureNotice attempt={attemptFrom(origin)} network={discovery.status} />;
+
+  return (
+    <>
+      {saved.length > 0 && (
+        <View style={styles.section}>
+          <SavedGroup attempt={attemptFrom("saved")} onChoose={(address) => choose("saved", address)} />
+          {failureFrom("saved")}
+        </View>
+      )}
+      <View style={styles.section}>
+        <FoundGroup discovery={discovery} attempt={attemptFrom("found")} onChoose={chooseFound} />
+        {failureFrom("found")}
+        <MoveOffer discovery={discovery} onMoved={onConnected} />
+      </View>
+      <Group padded title={t("connections.form.title")}>
+        <EntryFields
+          form={form}
+          passwordRef={passwordRef}
+          passwordError={isPasswordRefused ? t("connections.form.passwordRefused") : null}
+          onSubmit={() => submit()}
+        />
+        {failureFrom("form")}
+        <Button
+          label={t("connections.form.submit")}
+          busy={attemptFrom("form")?.failure === null}
+          onPress={() => submit()}
+        />
+        <ScanButton onScanned={submit} />
+      </Group>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.md } });
