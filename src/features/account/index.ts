@@ -1,8 +1,5 @@
-import { featureContext } from "../../shared/featureContext";
-
-export type AccountServices = object;
-export const accountServices = (_serverUrl: string | undefined): AccountServices => ({});
-export const createAccount = (_needs: object) => Promise.resolve({});
-export const [AccountContext] = featureContext<object>("account");
+export { createAccount, type Account, type AccountState } from "./account";
+export { storeSignIn } from "./credentials";
+export { AccountContext, useAccount, useAccountState, useSignedIn } from "./hooks";
+export { accountServices, type AccountServices } from "./services";
 export const AccountGroup = () => null;
-export const useSignedIn = () => false;

@@ -1,2 +1,1 @@
-export type PushServices = object;
-export const startPush = (_needs: object) => undefined;
+export { startPush, type PushGateway, type PushServices } from "./push";

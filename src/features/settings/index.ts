@@ -1,5 +1,4 @@
-import { featureContext } from "../../shared/featureContext";
-
-export const createSettings = (_needs: object) => Promise.resolve({});
-export const [SettingsContext] = featureContext<object>("settings");
+export { FieldSheet } from "./FieldSheet";
+export { SettingsContext, useReadOnly, useSettings, useSettingsValue } from "./hooks";
+export { createSettings, SETTINGS_RECORD, type Settings } from "./settings";
 export const ListsGroup = () => null;

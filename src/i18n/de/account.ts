@@ -1,3 +1,96 @@
 import type { account as english } from "../en/account";
 
-export const account: typeof english = { title: "Konto", signInTitle: "Anmelden" };
+export const account: typeof english = {
+  title: "Konto",
+  signInTitle: "Anmelden",
+  invite: {
+    title: "Anmelden oder Konto erstellen",
+    detail: "Für Twitch-Chat, dein eigenes Deck und dieselben Einstellungen auf jedem Gerät.",
+  },
+  unavailable: {
+    title: "Konten sind nicht eingerichtet",
+    detail: "Diesem Build fehlt eine HTTPS-Serveradresse. OBS-Steuerung und Listen funktionieren auch so.",
+  },
+  lapsed: {
+    title: "Erneut anmelden",
+    detail: "Deine Anmeldung ist beendet. Einstellungen und Änderungen bleiben auf diesem Gerät.",
+  },
+  intent: "Anmelden oder Konto erstellen",
+  signIn: {
+    tab: "Anmelden",
+    heading: "Willkommen zurück",
+    detail: "Wir mailen dir einen Code. Ein Passwort gibt es nicht.",
+  },
+  create: {
+    tab: "Konto erstellen",
+    heading: "Teste alles {{days}} Tage lang",
+    detail: "Deine E-Mail-Adresse genügt. Kein Passwort, keine Karte.",
+  },
+  perks: {
+    sync: {
+      title: "Auf jedem Gerät gleich",
+      detail: "Schnellnachrichten, Links und Sounds bleiben synchron.",
+    },
+    chat: { title: "Twitch-Chat und Ereignisse", detail: "Lies mit und poste mit einem Tipp." },
+    deck: { title: "Dein eigenes Deck", detail: "Ordne die Kacheln auf der Website an." },
+  },
+  email: "E-Mail",
+  emailPlaceholder: "du@example.com",
+  sendCode: "Code senden",
+  code: {
+    heading: "Schau in dein Postfach",
+    detail:
+      "Gib den sechsstelligen Code ein, den wir an {{email}} gesendet haben. Er gilt {{minutes}} Minuten.",
+    label: "Code",
+    paste: "Code einfügen",
+    notInClipboard: "Es gibt keinen Code zum Einfügen. Kopiere ihn zuerst aus der Mail.",
+    submit: "Anmelden",
+    resend: "Code erneut senden",
+    resendIn: "Erneut senden in {{seconds}} s",
+    resent: "Ein neuer Code ist unterwegs.",
+    otherEmail: "Adresse ändern",
+  },
+  signedInAs: "Angemeldet als {{email}}",
+  failures: {
+    unreachable: "Der Server ist nicht erreichbar. Prüfe deine Internetverbindung und versuche es erneut.",
+    server: "Der Server konnte das gerade nicht erledigen. Versuche es gleich noch einmal.",
+    codeWrong: "Der Code stimmt nicht. Prüfe die neueste Mail und versuche es erneut.",
+    codeExpired: "Der Code gilt nicht mehr. Fordere einen neuen an.",
+    mailFailed: "Die Mail konnte nicht gesendet werden. Prüfe die Adresse und versuche es erneut.",
+    demo: "In der Demo gibt es keine echten Konten. Verlasse die Demo, um dich anzumelden.",
+    unauthorized: "Deine Anmeldung ist beendet. Melde dich zuerst erneut an.",
+    wait_one: "Zu viele Versuche. Versuche es in einer Minute erneut.",
+    wait_other: "Zu viele Versuche. Versuche es in {{count}} Minuten erneut.",
+  },
+  plan: { trial: "Testphase", active: "Aktiv", expired: "Abgelaufen" },
+  daysLeft_one: "Noch 1 Tag in deiner Testphase",
+  daysLeft_other: "Noch {{count}} Tage in deiner Testphase",
+  standing: { active: "Dein Tarif ist aktiv", expired: "Deine Testphase ist beendet" },
+  outlook: {
+    trial: "Sie endet am {{date}}. Danach ist der Sync schreibgeschützt, OBS steuerst du weiter.",
+    active: "Deine Einstellungen werden zwischen deinen Geräten und der Website synchronisiert.",
+    expired:
+      "Sie endete am {{date}}. OBS steuerst du weiter. Wer deinen Server betreibt, kann deinen Tarif aktivieren.",
+  },
+  website: "Website öffnen",
+  signOut: {
+    title: "Abmelden",
+    question: "Abmelden?",
+    detail:
+      "Deine Einstellungen bleiben im Konto und werden von diesem Gerät entfernt. Gespeicherte OBS-Verbindungen bleiben.",
+    unsent_one:
+      "1 Änderung hat dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, geht sie verloren.",
+    unsent_other:
+      "{{count}} Änderungen haben dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, gehen sie verloren.",
+    anyway: "Abmelden und verwerfen",
+    done: "Du bist abgemeldet.",
+  },
+  deletion: {
+    title: "Konto löschen",
+    question: "Dein Konto löschen?",
+    detail:
+      "Das entfernt {{email}} samt Schnellnachrichten, Links, Sounds, Deck-Layout und Twitch-Verbindung und meldet alle Geräte ab. Es lässt sich nicht rückgängig machen.",
+    confirm: "Endgültig löschen",
+    done: "Dein Konto wurde gelöscht.",
+  },
+};

@@ -1,1 +1,88 @@
-export const account = { title: "Account", signInTitle: "Sign in" };
+export const account = {
+  title: "Account",
+  signInTitle: "Sign in",
+  invite: {
+    title: "Sign in or create an account",
+    detail: "For Twitch chat, your own deck layout and the same settings on every device.",
+  },
+  unavailable: {
+    title: "Accounts are not set up",
+    detail: "This build has no HTTPS server address. OBS control and your lists work without one.",
+  },
+  lapsed: {
+    title: "Sign in again",
+    detail: "Your sign-in has ended. Your settings and changes are kept on this device.",
+  },
+  intent: "Sign in or create an account",
+  signIn: {
+    tab: "Sign in",
+    heading: "Welcome back",
+    detail: "We mail you a code. There is no password.",
+  },
+  create: {
+    tab: "Create account",
+    heading: "Try everything for {{days}} days",
+    detail: "All it takes is your email. No password, no card.",
+  },
+  perks: {
+    sync: { title: "The same on every device", detail: "Quick messages, links and sounds stay in sync." },
+    chat: { title: "Twitch chat and events", detail: "Read along, and post with one tap." },
+    deck: { title: "Your own deck", detail: "Arrange its tiles on the website." },
+  },
+  email: "Email",
+  emailPlaceholder: "you@example.com",
+  sendCode: "Send code",
+  code: {
+    heading: "Check your inbox",
+    detail: "Enter the six-digit code that we sent to {{email}}. It works for {{minutes}} minutes.",
+    label: "Code",
+    paste: "Paste code",
+    notInClipboard: "There is no code to paste. Copy it from the mail first.",
+    submit: "Sign in",
+    resend: "Resend code",
+    resendIn: "Resend code in {{seconds}} s",
+    resent: "A new code is on its way.",
+    otherEmail: "Change email",
+  },
+  signedInAs: "Signed in as {{email}}",
+  failures: {
+    unreachable: "The server could not be reached. Check your internet connection and try again.",
+    server: "The server could not do that just now. Try again in a moment.",
+    codeWrong: "That code is not right. Check the newest mail and try again.",
+    codeExpired: "That code no longer works. Ask for a new one.",
+    mailFailed: "The mail could not be sent. Check the address and try again.",
+    demo: "The demo has no real accounts. Leave the demo to sign in.",
+    unauthorized: "Your sign-in has ended. Sign in again first.",
+    wait_one: "Too many tries. Try again in a minute.",
+    wait_other: "Too many tries. Try again in {{count}} minutes.",
+  },
+  plan: { trial: "Trial", active: "Active", expired: "Trial ended" },
+  daysLeft_one: "1 day left in your trial",
+  daysLeft_other: "{{count}} days left in your trial",
+  standing: { active: "Your plan is active", expired: "Your trial has ended" },
+  outlook: {
+    trial: "It ends on {{date}}. After that, sync is read-only and OBS control keeps working.",
+    active: "Your settings sync between your devices and the website.",
+    expired:
+      "It ended on {{date}}. OBS control keeps working. Whoever runs your server can activate your plan.",
+  },
+  website: "Open the website",
+  signOut: {
+    title: "Sign out",
+    question: "Sign out?",
+    detail:
+      "Your settings stay in your account and are removed from this device. Saved OBS connections stay.",
+    unsent_one: "1 change has not reached your account yet. If you sign out now, it is lost.",
+    unsent_other: "{{count}} changes have not reached your account yet. If you sign out now, they are lost.",
+    anyway: "Sign out and discard",
+    done: "You are signed out.",
+  },
+  deletion: {
+    title: "Delete account",
+    question: "Delete your account?",
+    detail:
+      "This removes {{email}} with its quick messages, links, sounds, deck layout and Twitch connection, and signs out every device. It cannot be undone.",
+    confirm: "Delete for good",
+    done: "Your account has been deleted.",
+  },
+};
