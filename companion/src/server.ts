@@ -1,11 +1,13 @@
 import rateLimit from "@fastify/rate-limit";
-import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import type { Config } from "./config";
 import type { Desktop } from "./desktop";
 import { hueRelay, type HueTrust } from "./hue";
 import { linkRoutes } from "./links/routes";
 import { musicRoutes } from "./music/routes";
+import { requireOwnPage } from "./page/guard";
+import { pageRoutes } from "./page/routes";
 import { createPairingCode } from "./pairing/code";
 import { createDevices } from "./pairing/devices";
 import { pairingRoutes } from "./pairing/routes";
@@ -15,7 +17,7 @@ import { soundRoutes } from "./sounds/routes";
 const MAX_BODY_BYTES = 32 * 1024;
 const REQUESTS_A_MINUTE = 3000;
 
-export interface CompanionParts {
+interface CompanionParts {
   /** What the PC is called in the app. */
   name: string;
   config: Config;
@@ -32,12 +34,12 @@ function refuseWebPages({ headers }: FastifyRequest) {
 /** Adds routes that are reached only if the guard does not throw. */
 function guarded(
   app: FastifyInstance,
-  guard: (request: FastifyRequest) => unknown,
+  guard: (request: FastifyRequest, reply: FastifyReply) => unknown,
   addRoutes: (scope: FastifyInstance) => void,
 ) {
   app.register((scope, _options, done) => {
-    scope.addHook("onRequest", (request, _reply, next) => {
-      guard(request);
+    scope.addHook("onRequest", (request, reply, next) => {
+      guard(request, reply);
       next();
     });
     addRoutes(scope);
@@ -59,6 +61,9 @@ export function createCompanionServer({ name, config, desktop, hueTrust, now = D
 
   const requirePairing = ({ headers }: FastifyRequest) => devices.authenticate(headers.authorization);
 
+  guarded(app, requireOwnPage, (forThisPc) => {
+    forThisPc.register(pageRoutes, { name, code, devices, config, now });
+  });
   guarded(app, refuseWebPages, (forDevices) => {
     forDevices.register(pairingRoutes, { name, code, devices });
     guarded(forDevices, requirePairing, (paired) => {
