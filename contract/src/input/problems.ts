@@ -12,7 +12,6 @@ export const INPUT_PROBLEMS = [
   "pathNotAbsolute",
   "pathOnNetwork",
   "playerIdInvalid",
-  "playerIdIsSteam",
 ] as const;
 
 export type InputProblem = (typeof INPUT_PROBLEMS)[number];

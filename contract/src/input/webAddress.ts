@@ -17,7 +17,7 @@ export function parseWebAddress(text: string): URL | undefined {
   if (hasOtherScheme(text) || /\p{Cc}/u.test(text)) return undefined;
   if (SCHEME.test(text)) return parse(text);
 
-  const looksLikeHost = /^(?:localhost|[^\s/\\?#@.]+[.:][^\s/\\?#@]+)(?:[/?#]|$)/i.test(text);
+  const looksLikeHost = /^(?:localhost|[^\s/\\?#@.:]+[.:][^\s/\\?#@]+)(?:[/?#]|$)/i.test(text);
   const secure = looksLikeHost ? parse(`https://${text}`) : undefined;
   // Machines at home seldom have a certificate.
   return secure && LOCAL_HOST.test(secure.hostname) ? parse(`http://${text}`) : secure;

@@ -14,6 +14,9 @@ export const GENERAL_ID = "general";
 const order = z.number().min(-1e9).max(1e9);
 // OBS and the bridge own these names, so they are kept exactly.
 const foreignName = z.string().min(1).max(500);
+// The length is checked first, so that a huge list is refused without a look at its items.
+const listOf = <Item extends z.ZodType>(item: Item) =>
+  z.array(z.any()).max(MAX_LIST_LENGTH).pipe(z.array(item));
 
 /** Every synced field. Each is stamped and merged by itself. */
 export const FIELDS = {
@@ -23,8 +26,8 @@ export const FIELDS = {
     sceneColumn: z.enum(SCENE_COLUMNS),
     columns: z.int().min(MIN_COLUMNS).max(MAX_COLUMNS),
     // Devices publish these two for the website's editor, which cannot see the LAN.
-    sceneNames: z.array(foreignName).max(MAX_LIST_LENGTH),
-    lights: z.array(z.object({ id: foreignName.max(100), name: foreignName })).max(MAX_LIST_LENGTH),
+    sceneNames: listOf(foreignName),
+    lights: listOf(z.object({ id: foreignName.max(100), name: foreignName })),
   },
   quickMessages: { text: messageRule, order },
   links: { title: titleRule, url: urlRule, favourite: z.boolean(), order },

@@ -1,3 +1,4 @@
+export * from "./accept";
 export * from "./exchange";
 export * from "./fields";
 export * from "./merge";

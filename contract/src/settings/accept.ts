@@ -1,0 +1,47 @@
+import type { Refusal } from "./exchange";
+import { MAX_LIST_LENGTH, type Tile } from "./fields";
+import { applyEdits, mergeRecords, recordsOf, type SettingsDocument, winningStamp } from "./merge";
+import { type Edit, editSchema, hasAllFields, recordOf } from "./records";
+import { LIST_OF_TILE } from "./view";
+
+/** Leaves a gap for each edit that breaks a rule. */
+export const parseEdits = (sent: readonly unknown[]) => sent.map((edit) => editSchema.safeParse(edit).data);
+
+function reasonToRefuse(base: SettingsDocument, edit: Edit): Refusal["code"] | undefined {
+  const records = base[edit.collection];
+  if (edit.collection === "general" || "deleted" in edit || records.has(edit.id)) return undefined;
+  if (!hasAllFields(recordOf(edit))) return "unknownRow";
+  const rows = [...records.values()].filter(({ deleted }) => !deleted);
+  return rows.length < MAX_LIST_LENGTH ? undefined : "listFull";
+}
+
+function deleteOrphanedTiles(base: SettingsDocument) {
+  const orphans = [...base.tiles.values()].filter(({ fields }) => {
+    const list = LIST_OF_TILE[fields.kind?.value as Tile["kind"]];
+    return list && base[list].get(fields.refId?.value as string)?.deleted;
+  });
+  return mergeRecords(
+    base,
+    orphans.map((tile) => ({ ...tile, deleted: true, fields: {} })),
+  );
+}
+
+function accept(base: SettingsDocument, edit: Edit, now: number) {
+  // A stamp from the future counts as made just now: it wins today, and the next edit beats it.
+  const updatedAt = Math.min(edit.updatedAt, winningStamp(base, edit, now));
+  const merged = applyEdits(base, [{ ...edit, updatedAt }]);
+  return "deleted" in edit || edit.collection === "tiles" ? deleteOrphanedTiles(merged) : merged;
+}
+
+/** What a server does with the edits of one request. `changed` holds the records to store. */
+export function acceptEdits(base: SettingsDocument, edits: readonly (Edit | undefined)[], now: number) {
+  const refused: Refusal[] = [];
+  let merged = base;
+  edits.forEach((edit, index) => {
+    const code = edit && reasonToRefuse(merged, edit);
+    if (edit && !code) merged = accept(merged, edit, now);
+    else refused.push({ index, code: code ?? "invalid" });
+  });
+  const changed = recordsOf(merged).filter((record) => base[record.collection].get(record.id) !== record);
+  return { merged, changed, refused };
+}

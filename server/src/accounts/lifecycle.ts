@@ -1,0 +1,27 @@
+import { TRIAL_DAYS } from "@scenelamp/contract/account";
+import { eq } from "drizzle-orm";
+import { type Database, inTransaction, type Queries } from "../database";
+import { DAY_MS, later } from "../time";
+import { endSessions } from "./sessions";
+import { accounts, sessions, signInCodes } from "./tables";
+
+/** Gives the account's id. The first sign-in creates the account and starts its trial. */
+export async function openAccount(db: Queries, email: string, now: Date) {
+  const [account] = await db
+    .insert(accounts)
+    .values({ email, trialStartedAt: now, trialEndsAt: later(now, TRIAL_DAYS * DAY_MS) })
+    .onConflictDoUpdate({ target: accounts.email, set: { email } })
+    .returning();
+  if (!account) throw new Error("The account was not stored");
+  return account.id;
+}
+
+export const deleteAccount = (db: Database, accountId: string) =>
+  inTransaction(db, async (transaction) => {
+    // The lock keeps out a new sign-in, whose end nobody would announce.
+    const [account] = await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
+    if (!account) return;
+    await endSessions(transaction, eq(sessions.accountId, accountId));
+    await transaction.delete(signInCodes).where(eq(signInCodes.email, account.email));
+    await transaction.delete(accounts).where(eq(accounts.id, accountId));
+  });

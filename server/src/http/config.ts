@@ -1,0 +1,26 @@
+import * as z from "zod";
+
+export const isLoopback = ({ hostname }: URL) => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: "must list the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8",
+});
+
+export const httpConfig = z.object({
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be an address such as https://scenelamp.example.com" })
+    .transform((text) => new URL(text))
+    .refine((url) => url.protocol === "https:" || isLoopback(url), "must use https, except on loopback")
+    .refine((url) => url.pathname === "/", "must have no path")
+    .transform((url) => url.origin),
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(8787),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .pipe(z.array(proxyAddress))
+    .optional(),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+export type HttpConfig = z.infer<typeof httpConfig>;

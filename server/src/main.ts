@@ -1,0 +1,16 @@
+import { fileURLToPath } from "node:url";
+import { runCommand } from "./commands";
+import { describeError } from "./http/logging";
+
+// The build keeps this layout round the bundle.
+const besideSource = (name: string) => fileURLToPath(new URL(`../${name}`, import.meta.url));
+
+try {
+  await runCommand(process.argv.slice(2), {
+    migrationsFolder: besideSource("migrations"),
+    websiteFolder: besideSource("website"),
+  });
+} catch (error) {
+  console.error(describeError(error).message);
+  process.exit(1);
+}
