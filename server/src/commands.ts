@@ -7,9 +7,9 @@ import { readConfig, serverConfig } from "./config";
 import { type Database, databaseConfig, openDatabase } from "./database";
 import { migrateDatabase } from "./database/migrate";
 import { createSmtpMailer } from "./mail";
-import { createRankServices } from "./rank";
+import { createLeaderboard } from "./rank";
 import { buildServer } from "./server";
-import { createTwitchServices } from "./twitch";
+import { createTwitchSource } from "./twitch";
 
 const SHUTDOWN_LIMIT_MS = 20_000;
 const USAGE = `Commands:
@@ -23,7 +23,7 @@ interface Folders {
 }
 
 async function serve({ migrationsFolder, websiteFolder }: Folders) {
-  const config = readConfig(serverConfig, process.env);
+  const { config, twitchCredentials, leaderboardUrl } = readConfig(serverConfig, process.env);
   await migrateDatabase(config.DATABASE_URL, migrationsFolder);
   const db = openDatabase(config.DATABASE_URL);
   const app = await buildServer({
@@ -33,8 +33,8 @@ async function serve({ migrationsFolder, websiteFolder }: Folders) {
     mailer: createSmtpMailer(config),
     clock: { now: () => new Date() },
     logStream: process.stdout,
-    ...createTwitchServices(config),
-    ...createRankServices(config),
+    chatSource: createTwitchSource(twitchCredentials),
+    rankSource: leaderboardUrl ? createLeaderboard(leaderboardUrl) : null,
   });
   const stopSignal = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   await app.listen({ host: config.HOST, port: config.PORT });

@@ -3,27 +3,32 @@ import { databaseConfig } from "./database";
 import { httpConfig } from "./http/config";
 import { keyConfig } from "./keys";
 import { mailConfig } from "./mail";
-import { rankConfig } from "./rank";
-import { twitchConfig } from "./twitch";
+import { rankSettingsSchema } from "./rank";
+import { twitchSettingsSchema } from "./twitch";
 
-export const serverConfig = z.object({
-  ...databaseConfig.shape,
-  ...httpConfig.shape,
-  ...keyConfig.shape,
-  ...mailConfig.shape,
-}).and(twitchConfig).and(rankConfig);
+const subjects = {
+  config: z.object({ ...databaseConfig.shape, ...httpConfig.shape, ...keyConfig.shape, ...mailConfig.shape }),
+  twitchCredentials: twitchSettingsSchema,
+  leaderboardUrl: rankSettingsSchema,
+};
+
+/** Each subject reads its own part of the one environment. */
+export const serverConfig = z.preprocess(
+  (environment) => Object.fromEntries(Object.keys(subjects).map((subject) => [subject, environment])),
+  z.object(subjects),
+);
 
 /** Names every setting that is missing or wrong, and never its value. */
-export function readConfig<Config>(schema: z.ZodType<Config>, environment: NodeJS.ProcessEnv): Config {
+export function readConfig<Config>(schema: z.ZodType<Config>, environment: Record<string, string | undefined>): Config {
   const given = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );
   const result = schema.safeParse(given);
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map(({ path: [name], code, message }) => {
-    if (typeof name !== "string") return message;
-    return code !== "custom" && !given[name] ? `${name} is missing` : `${name}: ${message}`;
+  const problems = result.error.issues.map(({ path, code, message }) => {
+    const name = path.findLast((key) => typeof key === "string") ?? "";
+    return `${name} ${code === "custom" || given[name] ? message : "is missing"}`;
   });
   throw new Error(["These settings need attention (see .env.example):", ...problems].join("\n  "));
 }

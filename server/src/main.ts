@@ -10,6 +10,8 @@ try {
     migrationsFolder: besideSource("migrations"),
     websiteFolder: besideSource("website"),
   });
+  // Twitch's client library leaves long timers behind.
+  process.exit(0);
 } catch (error) {
   console.error(describeError(error).message);
   process.exit(1);

@@ -1,5 +1,6 @@
 import { registerAccounts } from "./accounts";
-import { type ChatServices, registerChat } from "./chat";
+import { registerChat } from "./chat";
+import type { ChatSource } from "./chat/source";
 import type { Basics, Clock, ServerContext } from "./context";
 import type { Database } from "./database";
 import { createApp } from "./http/app";
@@ -12,17 +13,19 @@ import { createLimiter } from "./limits";
 import type { Mailer } from "./mail";
 import { registerMusic } from "./music";
 import { openNotices } from "./notices";
-import { type RankServices, registerRank } from "./rank";
+import type { RankSource } from "./rank";
+import { registerRank } from "./rank/routes";
 import { registerSettings } from "./settings";
 import { registerSockets } from "./sockets";
-import { registerTwitch, type TwitchServices } from "./twitch";
 
-export interface Services extends ChatServices, TwitchServices, RankServices {
+export interface Services {
   config: Pick<HttpConfig, "PUBLIC_URL" | "TRUST_PROXY" | "LOG_LEVEL"> & { SECRET_KEY: string };
   /** Already migrated. Whoever opened it closes it. */
   db: Database;
   mailer: Mailer;
   clock: Clock;
+  chatSource: ChatSource;
+  rankSource: RankSource | null;
   logStream: LogStream;
   websiteFolder: string;
 }
@@ -49,9 +52,8 @@ export async function buildServer(services: Services) {
   const sockets = await registerSockets(app, { ...basics, accounts, settings });
   const context: ServerContext = { ...basics, accounts, settings, sockets };
 
-  registerTwitch(app, context, services);
-  registerChat(app, context, services);
-  registerRank(app, context, services);
+  registerChat(app, context, services.chatSource);
+  registerRank(app, context, services.rankSource);
   registerMusic(app, context);
   registerHealth(app, basics);
   await registerWebsite(app, services.websiteFolder);

@@ -12,6 +12,7 @@ export const INPUT_PROBLEMS = [
   "pathNotAbsolute",
   "pathOnNetwork",
   "playerIdInvalid",
+  "playerIdIsSteam",
 ] as const;
 
 export type InputProblem = (typeof INPUT_PROBLEMS)[number];

@@ -71,9 +71,10 @@ function playerInLink(text: string) {
   return /^\/(?:players|profiles)\/(\d+)/.exec(url.pathname)?.[1];
 }
 
-/** A profile number, a Steam ID or a link to the profile gives the id. Empty text gives null: no player. */
+/** A profile id or a link to the profile gives the id. Empty text gives null: no player. */
 export const playerIdRule = rule((text, refuse) => {
   if (!text) return null;
   const id = playerInLink(text) ?? text.replace(/^#/, "");
-  return /^(?:[1-9]\d{0,9}|7656\d{13})$/.test(id) ? id : refuse("playerIdInvalid");
+  if (/^7656\d{13}$/.test(id)) return refuse("playerIdIsSteam");
+  return /^[1-9]\d{0,9}$/.test(id) ? id : refuse("playerIdInvalid");
 });

@@ -1,0 +1,3 @@
+export { startMemoryServer } from "./memoryServer";
+export { startServer } from "./realServer";
+export { openSocket } from "./socket";

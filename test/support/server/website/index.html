@@ -1,0 +1,4 @@
+<!doctype html>
+<html lang="en">
+  <title>Stand-in website</title>
+</html>
