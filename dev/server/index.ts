@@ -23,7 +23,9 @@ export async function startDevServer({ port = 8787, database = "scenelamp_dev", 
     websiteFolder: join(CHECKOUT, "website/dist"),
   }).catch(async (error: NodeJS.ErrnoException) => {
     await catcher.stop();
-    throw error.code === "EADDRINUSE" ? new Error(`Port ${port} is taken. Stop the program that uses it.`) : error;
+    throw error.code === "EADDRINUSE"
+      ? new Error(`Port ${port} is taken. Stop the program that uses it.`)
+      : error;
   });
   await seedSampleAccount(server.db, new Date());
 

@@ -31,7 +31,10 @@ export function databaseUrl(name: string) {
 export async function prepareDatabase(name: string) {
   await withConnection(databaseUrl("postgres"), async (client) => {
     const { rowCount } = await client.query("select from pg_database where datname = $1", [name]);
-    if (!rowCount) await client.query(`create database ${client.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+    if (!rowCount)
+      await client.query(
+        `create database ${client.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+      );
   }).catch((error) => {
     throw new Error(`${describeError(error).message}\n${ADVICE}`);
   });

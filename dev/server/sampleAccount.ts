@@ -24,7 +24,10 @@ function sampleChanges() {
   ]);
   const sounds = rows(
     "sounds",
-    ["Air horn", "Applause", "Drum roll"].map((title) => ({ title, pcFilePath: `${SOUND_FOLDER}\\${title}.mp3` })),
+    ["Air horn", "Applause", "Drum roll"].map((title) => ({
+      title,
+      pcFilePath: `${SOUND_FOLDER}\\${title}.mp3`,
+    })),
   );
   const tiles = rows("tiles", [
     { kind: "scene", refId: "Be Right Back", size: "2x2" },
@@ -32,7 +35,11 @@ function sampleChanges() {
     ...links.map(({ id }) => ({ kind: "link", refId: id, size: "1x1" }) as const),
     ...quickMessages.map(({ id }) => ({ kind: "quickMessage", refId: id, size: "1x1" }) as const),
   ]);
-  const general = { collection: "general", id: GENERAL_ID, set: { twitchChannel: "scenelamp", aoePlayerId: "1234567" } };
+  const general = {
+    collection: "general",
+    id: GENERAL_ID,
+    set: { twitchChannel: "scenelamp", aoePlayerId: "1234567" },
+  };
   return [general, ...quickMessages, ...links, ...sounds, ...tiles];
 }
 

@@ -19,7 +19,10 @@ export const serverConfig = z.preprocess(
 );
 
 /** Names every setting that is missing or wrong, and never its value. */
-export function readConfig<Config>(schema: z.ZodType<Config>, environment: Record<string, string | undefined>): Config {
+export function readConfig<Config>(
+  schema: z.ZodType<Config>,
+  environment: Record<string, string | undefined>,
+): Config {
   const given = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
   );

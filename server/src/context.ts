@@ -8,7 +8,13 @@ import type { Notices } from "./notices";
 import type { SettingsReader } from "./settings";
 import type { Sockets } from "./sockets";
 
-export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
+export type App = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
 
 export interface Clock {
   now(): Date;

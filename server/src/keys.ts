@@ -10,4 +10,5 @@ export const deriveKey = (secret: string, purpose: string) =>
   Buffer.from(hkdfSync("sha256", secret, "", `scenelamp ${purpose}`, 32));
 
 /** For values so short that a plain hash in a stolen database could be reversed by trying them all. */
-export const keyedHash = (key: Buffer, text: string) => createHmac("sha256", key).update(text).digest("base64url");
+export const keyedHash = (key: Buffer, text: string) =>
+  createHmac("sha256", key).update(text).digest("base64url");

@@ -30,7 +30,8 @@ export function createCredentials(publicUrl: string) {
       if (!bearer && cookie) requireWebsite(request);
       return bearer ?? cookie;
     },
-    websiteTokenOf: (request: FastifyRequest) => (isFromWebsite(request) ? request.cookies[cookieName] : undefined),
+    websiteTokenOf: (request: FastifyRequest) =>
+      isFromWebsite(request) ? request.cookies[cookieName] : undefined,
     setCookie: (reply: FastifyReply, token: string) =>
       reply.setCookie(cookieName, token, { ...cookieOptions, maxAge: SESSION_LIFETIME_MS / 1000 }),
     clearCookie: (reply: FastifyReply) => reply.clearCookie(cookieName, cookieOptions),

@@ -19,7 +19,11 @@ export async function openAccount(db: Queries, email: string, now: Date) {
 export const deleteAccount = (db: Database, accountId: string) =>
   inTransaction(db, async (transaction) => {
     // The lock keeps out a new sign-in, whose end nobody would announce.
-    const [account] = await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
+    const [account] = await transaction
+      .select()
+      .from(accounts)
+      .where(eq(accounts.id, accountId))
+      .for("update");
     if (!account) return;
     await endSessions(transaction, eq(sessions.accountId, accountId));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, account.email));

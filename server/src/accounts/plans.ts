@@ -17,7 +17,11 @@ export const accountAt = (stored: StoredAccount, now: Date): Account => ({
 
 export const setPlan = (db: Database, email: string, plan: StoredAccount["plan"], now: Date) =>
   inTransaction(db, async (transaction) => {
-    const [stored] = await transaction.update(accounts).set({ plan }).where(eq(accounts.email, email)).returning();
+    const [stored] = await transaction
+      .update(accounts)
+      .set({ plan })
+      .where(eq(accounts.email, email))
+      .returning();
     if (!stored) return undefined;
     await publish(transaction, accountChanged, { accountId: stored.id });
     return accountAt(stored, now);

@@ -15,7 +15,9 @@ export const sessionIdOf = (token: string) => createHash("sha256").update(token)
 
 export async function startSession(db: Queries, accountId: string, now: Date) {
   const token = randomBytes(32).toString("base64url");
-  await db.insert(sessions).values({ id: sessionIdOf(token), accountId, expiresAt: later(now, SESSION_LIFETIME_MS) });
+  await db
+    .insert(sessions)
+    .values({ id: sessionIdOf(token), accountId, expiresAt: later(now, SESSION_LIFETIME_MS) });
   return token;
 }
 

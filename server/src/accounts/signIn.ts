@@ -40,10 +40,14 @@ export function registerSignIn(app: App, basics: Basics, mailer: Mailer, credent
     mailCode(request.body.email, request, reply),
   );
 
-  app.post("/auth/login", { schema: { body: signInSchema.partial({ code: true }) } }, async (request, reply) => {
-    const { email, code } = request.body;
-    return code ? { token: await redeem(email, code, request) } : mailCode(email, request, reply);
-  });
+  app.post(
+    "/auth/login",
+    { schema: { body: signInSchema.partial({ code: true }) } },
+    async (request, reply) => {
+      const { email, code } = request.body;
+      return code ? { token: await redeem(email, code, request) } : mailCode(email, request, reply);
+    },
+  );
 
   app.post("/auth/session", { schema: { body: signInSchema } }, async (request, reply) => {
     credentials.requireWebsite(request);

@@ -1,7 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
-import { CONNECT_TIMEOUT_MS } from ".";
+import { CONNECT_TIMEOUT_MS } from "./index";
 
 /** Runs work on a connection of its own. A failure to connect names the address, without the password. */
 export async function withConnection<Result>(url: string, work: (client: pg.Client) => Promise<Result>) {

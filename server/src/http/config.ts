@@ -14,13 +14,19 @@ export const httpConfig = z.object({
     .refine((url) => url.pathname === "/", "must have no path")
     .transform((url) => url.origin),
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.string().refine((text) => /^\d+$/.test(text) && Number(text) < 2 ** 16, "must be a port number").transform(Number).default(8787),
+  PORT: z
+    .string()
+    .refine((text) => /^\d+$/.test(text) && Number(text) < 2 ** 16, "must be a port number")
+    .transform(Number)
+    .default(8787),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
     .pipe(z.array(proxyAddress))
     .optional(),
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"], "must be silent, error, warn, info or debug").default("info"),
+  LOG_LEVEL: z
+    .enum(["silent", "error", "warn", "info", "debug"], "must be silent, error, warn, info or debug")
+    .default("info"),
 });
 
 export type HttpConfig = z.infer<typeof httpConfig>;

@@ -19,7 +19,8 @@ export const refusal = (code: ErrorCode, message: string, retryAfterSeconds?: nu
 function explain(error: FastifyError | HttpError, request: FastifyRequest) {
   if (error instanceof HttpError) return error;
   const { statusCode = 500 } = error;
-  if (statusCode === 413) return refusal("tooLarge", `The body is over ${request.routeOptions.bodyLimit} bytes.`);
+  if (statusCode === 413)
+    return refusal("tooLarge", `The body is over ${request.routeOptions.bodyLimit} bytes.`);
   if (statusCode < 500) return refusal("invalidRequest", error.message);
   request.log.error({ err: error }, "The request failed");
   return refusal("internal", "Something went wrong on the server. Try again.");

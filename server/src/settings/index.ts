@@ -36,9 +36,13 @@ export function registerSettings(app: App, basics: Basics, { requireSignIn }: Ac
     "/settings",
     { onRequest: [requireSignIn, perMinute("settings-reads", 3000)], schema: { querystring: querySchema } },
     async ({ account, query }): Promise<SettingsAnswer> => {
-      const changes = await inTransaction(db, (transaction) => changesSince(transaction, account.id, query.since), {
-        isolationLevel: "repeatable read",
-      });
+      const changes = await inTransaction(
+        db,
+        (transaction) => changesSince(transaction, account.id, query.since),
+        {
+          isolationLevel: "repeatable read",
+        },
+      );
       return { ...changes, serverTime: clock.now().getTime() };
     },
   );
@@ -51,7 +55,8 @@ export function registerSettings(app: App, basics: Basics, { requireSignIn }: Ac
       schema: { body: saveRequestSchema },
     },
     ({ account, body }): Promise<SaveAnswer> => {
-      if (account.plan === "expired") throw refusal("trialEnded", "The trial has ended, so settings are read-only.");
+      if (account.plan === "expired")
+        throw refusal("trialEnded", "The trial has ended, so settings are read-only.");
       const edits = parseEdits(body.edits);
       return inTransaction(db, async (transaction) => {
         const refused = await saveEdits(transaction, account.id, edits, clock.now());

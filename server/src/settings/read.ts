@@ -4,7 +4,10 @@ import type { Queries } from "../database";
 import { recordColumns, settingsHeads, settingsRecords } from "./tables";
 
 export const selectRecords = (db: Queries, accountId: string, which: SQL | undefined) =>
-  db.select(recordColumns).from(settingsRecords).where(and(eq(settingsRecords.accountId, accountId), which));
+  db
+    .select(recordColumns)
+    .from(settingsRecords)
+    .where(and(eq(settingsRecords.accountId, accountId), which));
 
 /** Needs a transaction in which the account's settings hold still. */
 export async function changesSince(transaction: Queries, accountId: string, since: number) {
@@ -12,7 +15,11 @@ export async function changesSince(transaction: Queries, accountId: string, sinc
   const { revision = 0, prunedRevision = 0 } = head ?? {};
   // A device is ahead of us after the database was restored from a backup.
   const complete = since === 0 || since < prunedRevision || since > revision;
-  const records = await selectRecords(transaction, accountId, gt(settingsRecords.revision, complete ? 0 : since));
+  const records = await selectRecords(
+    transaction,
+    accountId,
+    gt(settingsRecords.revision, complete ? 0 : since),
+  );
   return { revision, complete, records };
 }
 

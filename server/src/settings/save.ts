@@ -1,4 +1,10 @@
-import { acceptEdits, type Edit, EMPTY_DOCUMENT, mergeRecords, type SettingsRecord } from "@scenelamp/contract/settings";
+import {
+  acceptEdits,
+  type Edit,
+  EMPTY_DOCUMENT,
+  mergeRecords,
+  type SettingsRecord,
+} from "@scenelamp/contract/settings";
 import { and, desc, eq, inArray, lte, not, or, sql } from "drizzle-orm";
 import * as z from "zod";
 import type { Queries } from "../database";
@@ -19,7 +25,9 @@ function concernedBy(edits: Edit[]) {
     const refId = edit.collection === "tiles" && "set" in edit && edit.set.refId;
     return refId && /^[\w-]+$/.test(refId) ? [edit.id, refId] : [edit.id];
   });
-  const lists = edits.flatMap((edit) => ("deleted" in edit ? [edit.collection, "tiles" as const] : [edit.collection]));
+  const lists = edits.flatMap((edit) =>
+    "deleted" in edit ? [edit.collection, "tiles" as const] : [edit.collection],
+  );
   const { id, collection, deleted } = settingsRecords;
   return or(inArray(id, ids), and(inArray(collection, [...new Set(lists)]), not(deleted)));
 }
@@ -44,7 +52,8 @@ async function pruneDeletions(transaction: Queries, accountId: string) {
     .orderBy(desc(revision))
     .offset(MAX_KEPT_DELETIONS)
     .limit(1);
-  if (surplus) await transaction.delete(settingsRecords).where(and(deletions, lte(revision, surplus.revision)));
+  if (surplus)
+    await transaction.delete(settingsRecords).where(and(deletions, lte(revision, surplus.revision)));
   return surplus?.revision;
 }
 
@@ -58,14 +67,26 @@ async function store(transaction: Queries, accountId: string, records: SettingsR
     });
   const hasDeletion = records.some(({ deleted }) => deleted);
   const prunedRevision = hasDeletion ? await pruneDeletions(transaction, accountId) : undefined;
-  await transaction.update(settingsHeads).set({ revision, prunedRevision }).where(eq(settingsHeads.accountId, accountId));
+  await transaction
+    .update(settingsHeads)
+    .set({ revision, prunedRevision })
+    .where(eq(settingsHeads.accountId, accountId));
   await publish(transaction, settingsChanged, { accountId, revision });
 }
 
 /** Gives the refusals. The account's settings stay locked until the transaction ends. */
-export async function saveEdits(transaction: Queries, accountId: string, edits: (Edit | undefined)[], now: Date) {
+export async function saveEdits(
+  transaction: Queries,
+  accountId: string,
+  edits: (Edit | undefined)[],
+  now: Date,
+) {
   const revision = await lockHead(transaction, accountId);
-  const known = await selectRecords(transaction, accountId, concernedBy(edits.filter((edit) => edit !== undefined)));
+  const known = await selectRecords(
+    transaction,
+    accountId,
+    concernedBy(edits.filter((edit) => edit !== undefined)),
+  );
   const { changed, refused } = acceptEdits(mergeRecords(EMPTY_DOCUMENT, known), edits, now.getTime());
   if (changed.length > 0) await store(transaction, accountId, changed, revision + 1);
   return refused;

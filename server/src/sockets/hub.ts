@@ -14,7 +14,8 @@ export function createHub({ db, clock, notices, settings }: Omit<ServerContext, 
   const byAccount = createGroups();
   const everyone = () => byAccount.keys().flatMap(byAccount.of);
 
-  const tell = (accountId: string, frame: ServerFrame) => byAccount.of(accountId).forEach(({ send }) => send(frame));
+  const tell = (accountId: string, frame: ServerFrame) =>
+    byAccount.of(accountId).forEach(({ send }) => send(frame));
   const signOut = (sessionId: string) => bySession.of(sessionId).forEach(({ close }) => close("signedOut"));
 
   async function dropEndedSessions() {

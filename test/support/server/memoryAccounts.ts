@@ -49,7 +49,9 @@ export function memoryAccounts(clock) {
   const sessions = new Map();
 
   function signOut(token: string) {
-    sessions.get(token).account.sockets.forEach((used, socket) => used === token && socket.close(CLOSE_CODES.signedOut));
+    sessions
+      .get(token)
+      .account.sockets.forEach((used, socket) => used === token && socket.close(CLOSE_CODES.signedOut));
     sessions.delete(token);
   }
 

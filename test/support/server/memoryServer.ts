@@ -2,7 +2,13 @@ import cors from "@fastify/cors";
 import websocket from "@fastify/websocket";
 import { CODE_LIFETIME_MINUTES, codeRequestSchema, signInSchema } from "@scenelamp/contract/account";
 import { MAX_SETTINGS_BODY_BYTES, saveRequestSchema } from "@scenelamp/contract/settings";
-import { CLOSE_CODES, HEARTBEAT_MS, MAX_FRAME_BYTES, parseFrame, SOCKET_PATH } from "@scenelamp/contract/socket";
+import {
+  CLOSE_CODES,
+  HEARTBEAT_MS,
+  MAX_FRAME_BYTES,
+  parseFrame,
+  SOCKET_PATH,
+} from "@scenelamp/contract/socket";
 import fastify from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { BROWSER_APP_CORS } from "../../../dev/server/launch";
@@ -48,8 +54,12 @@ function addRoutes(app, accounts, mails) {
 
   app.post("/auth/register", { schema: { body: codeRequestSchema } }, signIn);
   app.post("/auth/login", { schema: { body: signInSchema.partial({ code: true }) } }, signIn);
-  app.post("/auth/logout", { onRequest }, ({ token }, reply) => reply.code(204).send(accounts.signOut(token)));
-  app.delete("/account", { onRequest }, ({ account }, reply) => reply.code(204).send(accounts.remove(account)));
+  app.post("/auth/logout", { onRequest }, ({ token }, reply) =>
+    reply.code(204).send(accounts.signOut(token)),
+  );
+  app.delete("/account", { onRequest }, ({ account }, reply) =>
+    reply.code(204).send(accounts.remove(account)),
+  );
   app.get("/me", { onRequest }, ({ account }) => account.profile());
   app.get("/settings", { onRequest }, ({ account, query }) => account.read(Number(query.since ?? 0)));
   app.put(

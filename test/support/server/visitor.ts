@@ -14,7 +14,11 @@ export function visitor(url: string, mails) {
       },
     });
     const isJson = response.headers.get("content-type")?.includes("json");
-    return { status: response.status, headers: response.headers, body: await (isJson ? response.json() : response.text()) };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await (isJson ? response.json() : response.text()),
+    };
   }
 
   /** The code in the latest mail. It is there as soon as the server has answered the request for it. */
