@@ -1,6 +1,6 @@
-import { featureContext } from "../../shared/featureContext";
-
-export const createOutputs = (_needs: object) => ({});
-export const [OutputsContext] = featureContext<object>("outputs");
-export const OutputButtons = (_props: { compact?: boolean }) => null;
-export const useOnAir = () => false;
+export { LiveClock, OutputsContext, useOnAir, useOutputsBusy } from "./hooks";
+export type { Phase } from "./output";
+export { OutputButtons } from "./OutputButtons";
+export { RecordKey, StreamKey } from "./OutputKeys";
+export { createOutputs, type Outputs } from "./outputs";
+export type { StreamReading } from "./tracking";
