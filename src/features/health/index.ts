@@ -1,6 +1,4 @@
-import { featureContext } from "../../shared/featureContext";
-
-export const createHealth = (_needs: object) => ({});
-export const [HealthContext] = featureContext<object>("health");
-export const HealthStrip = () => null;
-export const HealthLine = () => null;
+export { createHealth } from "./health";
+export { HealthLine } from "./HealthLine";
+export { HealthStrip } from "./HealthStrip";
+export { HealthContext } from "./hooks";

@@ -1,1 +1,66 @@
-export const health = {};
+export const health = {
+  title: "Stream health",
+  summary: "Stream health: {{words}}. Bitrate {{bitrate}}, dropped {{dropped}}, FPS {{fps}}, CPU {{cpu}}",
+  stream: "Stream",
+  streamFooter:
+    "The chart covers up to two minutes. Dropped frames count from when OBS last reached the service.",
+  pc: "OBS on the PC",
+  pcFooter: "Lag is the share of frames that the PC could not draw or encode in time.",
+  unit: {
+    plain: "{{value}}",
+    kbps: "{{value}} kbps",
+    percent: "{{value}}%",
+    mb: "{{value}} MB",
+    gb: "{{value}} GB",
+  },
+  inLine: { dropped: "{{dropped}} dropped", fps: "{{fps}} FPS", cpu: "{{cpu}} CPU" },
+  figure: {
+    bitrate: "Bitrate",
+    dropped: "Dropped",
+    fps: "FPS",
+    cpu: "CPU",
+    memory: "Memory",
+    renderLag: "Render lag",
+    encoderLag: "Encoder lag",
+    freeDisk: "Free disk space",
+  },
+  verdict: {
+    reconnecting: "Stream cut off",
+    noData: "No data sent",
+    network: "Network too slow",
+    overload: "PC overloaded",
+    disk: "Disk nearly full",
+    unlinked: "No figures",
+    idle: "Not streaming",
+    measuring: "Measuring…",
+    ending: "Stream ending",
+    healthy: "Healthy",
+  },
+  finding: {
+    reconnecting: "OBS has lost the streaming service",
+    noData: "No data is reaching the streaming service",
+    network: "The network is dropping frames",
+    overload: "The PC cannot keep up",
+    disk: "The recording disk is nearly full",
+    unlinked: "OBS is not answering",
+    idle: "You are not streaming",
+    measuring: "Measuring the stream",
+    ending: "OBS is ending the stream",
+    healthy: "Your stream is healthy",
+  },
+  advice: {
+    reconnecting: "Viewers see nothing while OBS tries again by itself. Check the PC's internet connection.",
+    noData:
+      "Viewers get no picture. Check the PC's internet connection. If that works, stop the stream and start it again.",
+    network:
+      "Viewers see stutter. Pause other uploads, use a network cable, or lower the bitrate in OBS under Settings → Output.",
+    overload:
+      "The picture stutters. Limit the game's frame rate, close other programs, or choose a faster encoder preset in OBS.",
+    disk: "OBS stops recording when the disk is full. Free some space on the PC now.",
+    unlinked: "A stream may well be running. The figures return as soon as OBS does.",
+    idle: "Bitrate and dropped frames appear once you go live.",
+    measuring: "The bitrate takes a few seconds to appear.",
+    ending: "Viewers may still see you. With a stream delay or a poor connection, this takes a while.",
+    healthy: "Data is flowing, and the network and the PC are keeping up.",
+  },
+};
