@@ -1,5 +1,4 @@
-import { featureContext } from "../../shared/featureContext";
-
-export const createMixer = (_needs: object) => Promise.resolve({});
-export const [MixerContext] = featureContext<object>("mixer");
-export const MixerPanel = () => null;
+export { MixerContext } from "./hooks";
+export { createMixer } from "./mixer";
+export { MixerPanel } from "./MixerPanel";
+export { MuteKey } from "./MuteKey";

@@ -1,3 +1,29 @@
 import type { mixer as english } from "../en/mixer";
 
-export const mixer: typeof english = {};
+export const mixer: typeof english = {
+  title: "Mixer",
+  mute: "{{name}} stummschalten",
+  volume: "Lautstärke von {{name}}",
+  decibels: "{{value}} dB",
+  muted: "Stumm",
+  on: "An",
+  turnedDown: "Regler zu",
+  muteFailed: "OBS hat {{name}} nicht stummgeschaltet. Dein Publikum hört es vielleicht noch.",
+  unmuteFailed: "OBS hat {{name}} nicht wieder eingeschaltet. Versuche es erneut.",
+  volumeFailed: "OBS hat die Lautstärke von {{name}} nicht geändert. Versuche es erneut.",
+  loading: "Audio wird geladen…",
+  empty: "Kein Audio in OBS",
+  emptyDetail: "Füge in OBS unter Einstellungen → Audio ein Mikrofon oder Desktop-Audio hinzu.",
+  allHidden: "Alle Kanäle sind ausgeblendet",
+  hiddenCount: "{{count}} ausgeblendet",
+  choose: "Kanäle auswählen",
+  channels: "Im Mixer",
+  hidingNote: "Ausblenden schaltet einen Kanal nicht stumm. Dein Publikum hört ihn weiterhin.",
+  inMixer: "{{name}} im Mixer",
+  keys: "Deck-Tasten",
+  keysFooter: "OBS hat dafür kein globales Gerät, also wählst du, was sie stummschalten.",
+  slot: { mic: "Mikro", desktop: "Desktop" },
+  pick: { mic: "Mikrofon auswählen", desktop: "Desktop-Audio auswählen" },
+  pickFooter: "Die Taste schaltet diesen Eingang stumm. Halte sie gedrückt, um das später zu ändern.",
+  unpicked: "Wählen…",
+};
