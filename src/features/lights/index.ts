@@ -1,8 +1,16 @@
-import { featureContext } from "../../shared/featureContext";
-
-export type LightServices = object;
-export const lightServices = (): LightServices => ({});
-export const createLights = (_needs: object) => Promise.resolve({});
-export const [LightsContext] = featureContext<object>("lights");
-export const LightsCard = () => null;
-export const LightsGroup = () => null;
+export { BridgeError, type Bridge, type LightBridges } from "./bridges";
+export {
+  LightsContext,
+  useFreshLights,
+  useHasBridge,
+  useLights,
+  useLightsState,
+  useLightTarget,
+} from "./hooks";
+export { applyChange, type Lighting, type LightTarget } from "./lighting";
+export type { Lights } from "./lights";
+export { LightsCard } from "./LightsCard";
+export { LightsGroup } from "./LightsGroup";
+export { savePairedBridge } from "./saved";
+export { createLights, lightServices, type LightServices } from "./services";
+export { describeLight } from "./words";

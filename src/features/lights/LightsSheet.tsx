@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Group } from "../../components/Group";
+import { Label } from "../../components/Label";
+import { Placeholder } from "../../components/Placeholder";
+import { Sheet } from "../../components/Sheet";
+import { BridgeTrouble } from "./BridgeTrouble";
+import { useLights, useLightsState } from "./hooks";
+import { sectionsOf } from "./lighting";
+import { LightRow } from "./LightRow";
+import { PairingSheet } from "./PairingSheet";
+
+function LightList() {
+  const { t } = useTranslation();
+  const lighting = useLightsState((state) => state.lighting);
+  const wasRead = useLightsState(({ readAt }) => readAt !== null);
+  const problem = useLightsState((state) => state.problem);
+  // Read once, so that a new star moves nothing under the finger.
+  const [firstId] = useState(useLights().store.getState().starredId);
+
+  if (!wasRead) return problem ? null : <Placeholder title={t("lights.loading")} />;
+  if (lighting.lamps.length === 0)
+    return <Placeholder icon="bulb-outline" title={t("lights.none")} detail={t("lights.noneDetail")} />;
+  return (
+    <>
+      {sectionsOf(lighting, firstId).map((ids) => (
+        <Group key={ids[0]}>
+          {ids.map((id) => (
+            <LightRow key={id} id={id} />
+          ))}
+        </Group>
+      ))}
+      <Label size="caption" color="quiet" centered>
+        {t("lights.starHint")}
+      </Label>
+    </>
+  );
+}
+
+export function LightsSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const bridgeName = useLightsState(({ bridge }) => bridge?.name);
+  const [isPairing, setPairing] = useState(false);
+  return (
+    <Sheet title={t("lights.title")} subtitle={bridgeName} onClose={onClose}>
+      <BridgeTrouble onRemedy={() => setPairing(true)} />
+      <LightList />
+      {isPairing && <PairingSheet onClose={() => setPairing(false)} />}
+    </Sheet>
+  );
+}

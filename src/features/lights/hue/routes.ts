@@ -1,0 +1,57 @@
+import {
+  BRIDGE_TIMEOUT_MS,
+  httpRequestOf,
+  type BridgeCall,
+  type RelayAnswer,
+  type RelayRequest,
+} from "@scenelamp/contract/hue";
+import { formatAddress, type LanAddress } from "../../../shared/lan/address";
+import { BridgeError } from "../bridges";
+import type { Reply } from "./answers";
+
+/** The companion, as far as lights need it. */
+export interface HueRelay {
+  isPaired(): boolean;
+  send(request: RelayRequest): Promise<RelayAnswer>;
+}
+
+/** One of the two ways to a bridge. */
+export type Route = (call: BridgeCall) => Promise<Reply>;
+
+/** Plain HTTP. Fails with `needsCompanion` where that only leads on to HTTPS. */
+export function directRoute(address: LanAddress, signal?: AbortSignal): Route {
+  return async (call) => {
+    const { path, ...request } = httpRequestOf(call);
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, BRIDGE_TIMEOUT_MS);
+    signal?.addEventListener("abort", abort);
+    try {
+      const response = await fetch(`http://${formatAddress(address)}${path}`, {
+        ...request,
+        redirect: "manual",
+        signal: controller.signal,
+      });
+      const text = await response.text();
+      if (!response.headers.get("location")?.startsWith("https:")) return { status: response.status, text };
+    } catch {
+      // The cause is dropped, since it may quote the address with the key in it.
+      throw new BridgeError("unreachable");
+    } finally {
+      clearTimeout(timer);
+    }
+    throw new BridgeError("needsCompanion");
+  };
+}
+
+/** HTTPS from the PC, which checks that the certificate is that of the bridge with this id. */
+export function relayedRoute(relay: HueRelay, { host }: LanAddress, bridgeId: string | null): Route {
+  return async (call) => {
+    if (!relay.isPaired()) throw new BridgeError("needsCompanion");
+    const answer = await relay.send({ host: host.replace(/[[\]]/g, ""), bridgeId, call }).catch(() => {
+      throw new BridgeError("companionDown");
+    });
+    if (answer.outcome !== "answered") throw new BridgeError(answer.outcome);
+    return answer;
+  };
+}
