@@ -1,8 +1,6 @@
-import { featureContext } from "../../shared/featureContext";
-
-export type ChatServices = object;
-export const chatServices = (): ChatServices => ({});
-export const createChat = (_needs: object) => ({});
-export const [ChatContext] = featureContext<object>("chat");
-export const ChatPanel = () => null;
-export const TwitchGroup = () => null;
+export { serverChat, type ChatBackend, type ChatServices } from "./backend";
+export { createChat } from "./chat";
+export { ChatPanel } from "./ChatPanel";
+export { chatServices } from "./deviceServices";
+export { ChatContext, useChat, usePostingObstacle } from "./hooks";
+export { TwitchGroup } from "./TwitchGroup";

@@ -1,0 +1,40 @@
+import { linkAttemptSchema, linkedSchema, ticketIn } from "@scenelamp/contract/chat";
+import * as z from "zod";
+import type { Account } from "../account";
+import type { Settings } from "../settings";
+
+export interface ChatBackend {
+  socket: Pick<Account["socket"], "store" | "on" | "send">;
+  /** Gives the Twitch user's name, or null if they backed out. */
+  connectTwitch(): Promise<string | null>;
+  disconnectTwitch(): Promise<unknown>;
+}
+
+export interface ChatServices {
+  chatBackend(features: { account: Account; settings: Settings; onDispose(cleanup: () => void): void }): ChatBackend;
+}
+
+export interface ConsentBrowser {
+  returnUrl: string;
+  /** Shows the page, and gives the address that it ended at, or null if the user closed it. */
+  open(consentUrl: string): Promise<string | null>;
+}
+
+export const serverChat = (browser: ConsentBrowser): ChatServices => ({
+  chatBackend: ({ account: { api, socket } }) => ({
+    socket,
+    async connectTwitch() {
+      const { consentUrl } = await api.request({
+        method: "POST",
+        path: "/twitch/attempts",
+        body: { returnUrl: browser.returnUrl },
+        schema: linkAttemptSchema,
+      });
+      const ticket = ticketIn((await browser.open(consentUrl)) ?? "");
+      if (!ticket) return null;
+      const link = await api.request({ method: "PUT", path: "/twitch/link", body: { ticket }, schema: linkedSchema });
+      return link.login;
+    },
+    disconnectTwitch: () => api.request({ method: "DELETE", path: "/twitch/link", schema: z.unknown() }),
+  }),
+});
