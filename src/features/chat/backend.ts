@@ -1,20 +1,24 @@
 import { linkAttemptSchema, linkedSchema, ticketIn } from "@scenelamp/contract/chat";
+import type { ServerSocket } from "@scenelamp/contract/client";
 import * as z from "zod";
+import type { Core } from "../../shared/core";
 import type { Account } from "../account";
 import type { Settings } from "../settings";
 
-export interface ChatBackend {
-  socket: Pick<Account["socket"], "store" | "on" | "send">;
+interface ChatBackend {
+  socket: ServerSocket;
   /** Gives the Twitch user's name, or null if they backed out. */
   connectTwitch(): Promise<string | null>;
   disconnectTwitch(): Promise<unknown>;
 }
 
+export type ChatNeeds = Core & { account: Account; settings: Settings };
+
 export interface ChatServices {
-  chatBackend(features: { account: Account; settings: Settings; onDispose(cleanup: () => void): void }): ChatBackend;
+  chatBackend(needs: ChatNeeds): ChatBackend;
 }
 
-export interface ConsentBrowser {
+interface ConsentBrowser {
   returnUrl: string;
   /** Shows the page, and gives the address that it ended at, or null if the user closed it. */
   open(consentUrl: string): Promise<string | null>;

@@ -1,13 +1,10 @@
 import { chatFrameSchema } from "@scenelamp/contract/chat";
 import { createStore } from "zustand/vanilla";
-import type { Core } from "../../shared/core";
-import type { Account } from "../account";
-import type { Settings } from "../settings";
-import type { ChatServices } from "./backend";
+import type { ChatNeeds, ChatServices } from "./backend";
 import { createFeed } from "./feed";
 import { createPosting } from "./posting";
 
-export function createChat(needs: Core & ChatServices & { account: Account; settings: Settings }) {
+export function createChat(needs: ChatNeeds & ChatServices) {
   const { account, toasts, onDispose } = needs;
   const backend = needs.chatBackend(needs);
   const feed = createFeed();

@@ -1,4 +1,4 @@
-export { serverChat, type ChatBackend, type ChatServices } from "./backend";
+export { serverChat, type ChatServices } from "./backend";
 export { createChat } from "./chat";
 export { ChatPanel } from "./ChatPanel";
 export { chatServices } from "./deviceServices";

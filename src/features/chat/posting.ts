@@ -1,10 +1,10 @@
 import { POST_DEADLINE_MS, postAnswerSchema, type Refusal } from "@scenelamp/contract/chat";
+import type { ServerSocket } from "@scenelamp/contract/client";
 import { checkInput, messageRule } from "@scenelamp/contract/input";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../../shared/core";
 import type { Readable } from "../../shared/device";
 import { withEntry, withoutEntry } from "../../shared/maps";
-import type { ChatBackend } from "./backend";
 
 const ANSWER_WAIT_MS = POST_DEADLINE_MS + 3000;
 /** How long a sent text shows as sent. A second tap within it is a slip of the finger, and posts nothing. */
@@ -13,7 +13,7 @@ const SENT_MS = 1500;
 type Progress = ReadonlyMap<string, "sending" | "sent">;
 type Failure = Refusal | { reason: "offline"; detail?: undefined };
 
-export function createPosting({ newId, toasts }: Core, socket: ChatBackend["socket"]) {
+export function createPosting({ newId, toasts }: Core, socket: ServerSocket) {
   const progress = createStore<Progress>(() => new Map());
   const recent = new Map<string, Promise<boolean>>();
 

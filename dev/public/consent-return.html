@@ -1,0 +1,6 @@
+<!doctype html>
+<title>Scenelamp</title>
+<script>
+  new BroadcastChannel("consent").postMessage(location.href);
+  close();
+</script>
