@@ -35,7 +35,8 @@ export function scriptedChat(): ChatSource {
       revoke: () => Promise.resolve(),
       watchFollows: () => () => {},
       post(_grant, channelId, text) {
-        if (/refuse/i.test(text)) return Promise.resolve({ reason: "declined", detail: "The script refuses this message." });
+        if (/refuse/i.test(text))
+          return Promise.resolve({ reason: "declined", detail: "The script refuses this message." });
         if (/timeout/i.test(text)) return Promise.resolve({ reason: "unconfirmed" });
         for (const play of playing) if (play.channel === channelId) play.post(text);
         return Promise.resolve(null);

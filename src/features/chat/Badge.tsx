@@ -29,6 +29,12 @@ export function Badge({ id, art }: { id: string; art: BadgeArt }) {
   if (!picture && !role) return null;
   const icon = role && <RoleIcon role={role} />;
   return (
-    <>{picture ? <InlinePicture url={picture.url} name={picture.title} size={BADGE_SIZE} fallback={icon} /> : icon} </>
+    <>
+      {picture ? (
+        <InlinePicture url={picture.url} name={picture.title} size={BADGE_SIZE} fallback={icon} />
+      ) : (
+        icon
+      )}{" "}
+    </>
   );
 }

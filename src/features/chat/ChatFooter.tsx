@@ -20,7 +20,13 @@ export function ChatFooter({ link, isLow }: { link: ChatStatus["link"]; isLow: b
         {t(`chat.twitch.why.${link}`)}
       </Label>
       {link !== "notSetUp" && (
-        <Button kind="secondary" icon="link" label={t("chat.twitch.connect")} busy={isLinking} onPress={chat.connectTwitch} />
+        <Button
+          kind="secondary"
+          icon="link"
+          label={t("chat.twitch.connect")}
+          busy={isLinking}
+          onPress={chat.connectTwitch}
+        />
       )}
     </View>
   );

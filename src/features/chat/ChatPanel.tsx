@@ -29,7 +29,11 @@ export function ChatPanel() {
 
   return (
     <View testID="chat-panel" onLayout={onLayout} style={styles.panel}>
-      {status && isLow ? <View style={styles.gap} /> : <PanelHeader title={t("chat.title")} detail={status?.channel} />}
+      {status && isLow ? (
+        <View style={styles.gap} />
+      ) : (
+        <PanelHeader title={t("chat.title")} detail={status?.channel} />
+      )}
       {missing && <Placeholder {...missing} />}
       {status && height > 0 && (
         <>
@@ -47,7 +51,13 @@ export function ChatPanel() {
 function NoMessages({ feed, channel }: ChatStatus) {
   const { t } = useTranslation();
   if (feed === "joining") return <Placeholder title={t("chat.joining")} />;
-  return <Placeholder icon="chatbubbles-outline" title={t("chat.quiet")} detail={t("chat.quietDetail", { channel })} />;
+  return (
+    <Placeholder
+      icon="chatbubbles-outline"
+      title={t("chat.quiet")}
+      detail={t("chat.quietDetail", { channel })}
+    />
+  );
 }
 
 /** A chat that has stopped must not pass for a quiet one. */

@@ -75,7 +75,13 @@ function MessageField(focusProps: { autoFocus: boolean; onFocus: () => void }) {
         submitBehavior="submit"
         onSubmitEditing={() => void send()}
         trailing={
-          <IconButton icon="send" label={t("chat.send")} color={canSend ? "accent" : "quiet"} disabled={!canSend} onPress={send} />
+          <IconButton
+            icon="send"
+            label={t("chat.send")}
+            color={canSend ? "accent" : "quiet"}
+            disabled={!canSend}
+            onPress={send}
+          />
         }
       />
     </View>

@@ -32,11 +32,14 @@ export function MessageList({ size, empty }: MessageListProps) {
   useEffect(() => () => setHeld(false), [setHeld, isEmpty]);
 
   const renderMessage = useCallback(
-    ({ item }: { item: ChatMessage }) => <MessageRow message={item} channel={channel} badgeArt={badges} size={size} />,
+    ({ item }: { item: ChatMessage }) => (
+      <MessageRow message={item} channel={channel} badgeArt={badges} size={size} />
+    ),
     [channel, badges, size],
   );
   const holdIfScrolled = useCallback(
-    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => setHeld(nativeEvent.contentOffset.y > HOLD_FROM_OFFSET),
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+      setHeld(nativeEvent.contentOffset.y > HOLD_FROM_OFFSET),
     [setHeld],
   );
 
@@ -65,6 +68,7 @@ export function MessageList({ size, empty }: MessageListProps) {
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
+      <View style={styles.fade} />
       {held && <ResumePill missed={held.missed} onPress={resume} />}
     </View>
   );
@@ -88,8 +92,16 @@ function ResumePill({ missed, onPress }: { missed: number; onPress: () => void }
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flex: 1 },
-  content: { paddingVertical: space.xs },
+  frame: { flex: 1, overflow: "hidden" },
+  content: { paddingVertical: space.sm },
+  fade: {
+    position: "absolute",
+    top: -space.xl,
+    left: 0,
+    right: 0,
+    height: space.xl,
+    boxShadow: `0 6px 8px 4px ${colors.panel}`,
+  },
   pillTarget: { position: "absolute", bottom: 0, alignSelf: "center", justifyContent: "center" },
   pill: {
     flexDirection: "row",

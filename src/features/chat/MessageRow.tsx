@@ -33,7 +33,9 @@ export const MessageRow = memo(function MessageRow({ message, channel, badgeArt,
         {pieces.map((piece, index) => {
           const { text } = piece;
           if (piece.kind === "emote")
-            return <InlinePicture key={index} url={piece.url} name={text} size={LINE_HEIGHT} fallback={text} />;
+            return (
+              <InlinePicture key={index} url={piece.url} name={text} size={LINE_HEIGHT} fallback={text} />
+            );
           if (piece.kind === "text" || !isMention) return text;
           return (
             <Text key={index} testID="chat-mention" style={styles.mention}>

@@ -45,7 +45,11 @@ function Chip({ text, disabled }: { text: string; disabled: boolean }) {
       </Label>
       {progress && (
         <View style={[StyleSheet.absoluteFill, styles.mark]}>
-          {progress === "sent" ? <Icon name="checkmark" color="healthy" /> : <ActivityIndicator aria-hidden color={accent} />}
+          {progress === "sent" ? (
+            <Icon name="checkmark" color="healthy" />
+          ) : (
+            <ActivityIndicator aria-hidden color={accent} />
+          )}
         </View>
       )}
     </Tappable>
@@ -58,7 +62,11 @@ function NoQuickMessages() {
   const routes = useRoutes();
   const [state, advice] = [t("chat.noQuickMessages"), t("common.addInSettings")];
   return (
-    <Tappable label={`${state}. ${advice}`} onPress={() => routes.navigate("QuickMessages")} style={styles.none}>
+    <Tappable
+      label={`${state}. ${advice}`}
+      onPress={() => routes.navigate("QuickMessages")}
+      style={styles.none}
+    >
       <Icon name="flash-outline" color="quiet" size={18} />
       <View style={styles.noneWords}>
         <Label size="caption" color="quiet" numberOfLines={1}>

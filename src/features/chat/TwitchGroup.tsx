@@ -37,7 +37,12 @@ export function TwitchGroup() {
           <NoLinkRow why={t(isSignedIn ? "chat.obstacles.offline" : "chat.twitch.why.signedOut")} />
         )}
         {status?.login && (
-          <Row danger icon="unlink" title={t("chat.twitch.disconnect")} onPress={() => setOpened("disconnect")} />
+          <Row
+            danger
+            icon="unlink"
+            title={t("chat.twitch.disconnect")}
+            onPress={() => setOpened("disconnect")}
+          />
         )}
       </Group>
       {opened === "channel" && <ChannelSheet onClose={close} />}

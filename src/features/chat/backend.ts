@@ -36,7 +36,12 @@ export const serverChat = (browser: ConsentBrowser): ChatServices => ({
       });
       const ticket = ticketIn((await browser.open(consentUrl)) ?? "");
       if (!ticket) return null;
-      const link = await api.request({ method: "PUT", path: "/twitch/link", body: { ticket }, schema: linkedSchema });
+      const link = await api.request({
+        method: "PUT",
+        path: "/twitch/link",
+        body: { ticket },
+        schema: linkedSchema,
+      });
       return link.login;
     },
     disconnectTwitch: () => api.request({ method: "DELETE", path: "/twitch/link", schema: z.unknown() }),

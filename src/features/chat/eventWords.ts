@@ -3,13 +3,24 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { TFunction } from "i18next";
 
-const ICONS = { follow: "heart", sub: "star", resub: "star", gift: "gift", raid: "people", bits: "diamond" } as const;
+const ICONS = {
+  follow: "heart",
+  sub: "star",
+  resub: "star",
+  gift: "gift",
+  raid: "people",
+  bits: "diamond",
+} as const;
 
 export function describeEvent({ type, user, amount, gift }: StreamEvent, t: TFunction) {
   const count = amount ?? 1;
   const isResub = type === "sub" && count > 1;
   const kind = gift ? "gift" : isResub ? "resub" : type;
-  return { icon: ICONS[kind], name: user || t("chat.events.anonymous"), deed: t(`chat.events.${kind}`, { count }) };
+  return {
+    icon: ICONS[kind],
+    name: user || t("chat.events.anonymous"),
+    deed: t(`chat.events.${kind}`, { count }),
+  };
 }
 
 export function ageOf(at: string, now: number, t: TFunction) {

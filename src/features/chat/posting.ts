@@ -28,7 +28,10 @@ export function createPosting({ newId, toasts }: Core, socket: ServerSocket) {
       const giveUp = () => finish({ reason: "unconfirmed" });
       const timer = setTimeout(giveUp, ANSWER_WAIT_MS);
       const stops = [
-        socket.on(postAnswerSchema, (answer) => answer.id === id && finish(answer.type === "ack" ? null : answer)),
+        socket.on(
+          postAnswerSchema,
+          (answer) => answer.id === id && finish(answer.type === "ack" ? null : answer),
+        ),
         socket.store.subscribe(({ status }) => status !== "open" && giveUp()),
       ];
       if (!socket.send({ type: "post", id, text })) finish({ reason: "offline" });
@@ -42,7 +45,9 @@ export function createPosting({ newId, toasts }: Core, socket: ServerSocket) {
       text: (t) =>
         reason === "unconfirmed"
           ? t("chat.unconfirmed")
-          : t("chat.notSent", { why: detail ? t("chat.twitchSays", { detail }) : t(`chat.obstacles.${reason}`) }),
+          : t("chat.notSent", {
+              why: detail ? t("chat.twitchSays", { detail }) : t(`chat.obstacles.${reason}`),
+            }),
     });
     return false;
   }
@@ -69,7 +74,8 @@ export function createPosting({ newId, toasts }: Core, socket: ServerSocket) {
     /** Gives true once Twitch has sent the text. Otherwise a toast has said why not. Never tries twice. */
     post(typed: string): Promise<boolean> {
       const text = checkInput(messageRule, typed);
-      if (!text.ok) return Promise.resolve(report({ reason: text.problem === "tooLong" ? "tooLong" : "empty" }));
+      if (!text.ok)
+        return Promise.resolve(report({ reason: text.problem === "tooLong" ? "tooLong" : "empty" }));
       const outcome = recent.get(text.value) ?? send(text.value);
       recent.set(text.value, outcome);
       return outcome;

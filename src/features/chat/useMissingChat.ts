@@ -32,10 +32,13 @@ export function useMissingChat(editChannel: () => void): Missing | null {
 
   if (account === "unavailable") return explain("noServer", "chatbubbles-outline");
   if (account !== "signedIn") return explain(account, "person-circle-outline", signIn);
-  if (status?.feed === "unknownChannel" && !hasMessages) return explain("unknownChannel", "search", setChannel);
+  if (status?.feed === "unknownChannel" && !hasMessages)
+    return explain("unknownChannel", "search", setChannel);
   // The server's channel counts. It differs from the device's only until an edit has been synced.
   if (status?.channel) return null;
   if (status && isReadOnly) return explain("readOnly", "lock-closed-outline");
   if (!channel) return explain("noChannel", "chatbubbles-outline", setChannel);
-  return socket === "reconnecting" ? explain("offline", "cloud-offline-outline") : { title: t("chat.joining") };
+  return socket === "reconnecting"
+    ? explain("offline", "cloud-offline-outline")
+    : { title: t("chat.joining") };
 }

@@ -14,13 +14,34 @@ export const chat: typeof english = {
   signIn: "Anmelden",
   setChannel: "Kanal festlegen",
   missing: {
-    noServer: { title: "Chat nicht verfügbar", detail: "Der Chat braucht ein Konto, und Konten sind in dieser App nicht eingerichtet." },
-    signedOut: { title: "Lies hier deinen Chat", detail: "Mit einem kostenlosen Konto bekommst du Twitch-Chat, Ereignisse und Schnellnachrichten." },
-    lapsed: { title: "Der Chat steht still", detail: "Deine Anmeldung ist abgelaufen. Melde dich neu an, dann geht es weiter." },
-    noChannel: { title: "Lege deinen Twitch-Kanal fest", detail: "Der Name genügt für Chat, Abos, Raids und Bits." },
-    readOnly: { title: "Kein Twitch-Kanal", detail: "Deine Testphase ist vorbei, daher lässt sich kein Kanal festlegen." },
-    unknownChannel: { title: "Kanal nicht gefunden", detail: "Twitch hat keinen Chat für „{{channel}}“. Prüfe die Schreibweise." },
-    offline: { title: "Der Chat ist offline", detail: "Prüfe die Internetverbindung dieses Geräts. Scenelamp versucht es weiter." },
+    noServer: {
+      title: "Chat nicht verfügbar",
+      detail: "Der Chat braucht ein Konto, und Konten sind in dieser App nicht eingerichtet.",
+    },
+    signedOut: {
+      title: "Lies hier deinen Chat",
+      detail: "Mit einem kostenlosen Konto bekommst du Twitch-Chat, Ereignisse und Schnellnachrichten.",
+    },
+    lapsed: {
+      title: "Der Chat steht still",
+      detail: "Deine Anmeldung ist abgelaufen. Melde dich neu an, dann geht es weiter.",
+    },
+    noChannel: {
+      title: "Lege deinen Twitch-Kanal fest",
+      detail: "Der Name genügt für Chat, Abos, Raids und Bits.",
+    },
+    readOnly: {
+      title: "Kein Twitch-Kanal",
+      detail: "Deine Testphase ist vorbei, daher lässt sich kein Kanal festlegen.",
+    },
+    unknownChannel: {
+      title: "Kanal nicht gefunden",
+      detail: "Twitch hat keinen Chat für „{{channel}}“. Prüfe die Schreibweise.",
+    },
+    offline: {
+      title: "Der Chat ist offline",
+      detail: "Prüfe die Internetverbindung dieses Geräts. Scenelamp versucht es weiter.",
+    },
   },
   roles: { broadcaster: "Streamer", moderator: "Moderator", vip: "VIP", subscriber: "Abonnent" },
   events: {
@@ -81,11 +102,14 @@ export const chat: typeof english = {
       notLinked: "Verbinde dich, um zu schreiben und neue Follows zu sehen.",
       expired: "Twitch hat die Verbindung beendet. Verbinde dich neu, um zu schreiben.",
     },
-    connectFailed: "Twitch ließ sich nicht verbinden. Prüfe deine Internetverbindung und versuche es noch einmal.",
+    connectFailed:
+      "Twitch ließ sich nicht verbinden. Prüfe deine Internetverbindung und versuche es noch einmal.",
     disconnect: "Twitch trennen",
     disconnectTitle: "Twitch trennen?",
-    disconnectDetail: "Schreiben und Follows enden auf all deinen Geräten. Chat, Abos, Raids und Bits siehst du weiterhin.",
+    disconnectDetail:
+      "Schreiben und Follows enden auf all deinen Geräten. Chat, Abos, Raids und Bits siehst du weiterhin.",
     disconnectConfirm: "Trennen",
-    disconnectFailed: "Twitch ließ sich nicht trennen. Prüfe deine Internetverbindung und versuche es noch einmal.",
+    disconnectFailed:
+      "Twitch ließ sich nicht trennen. Prüfe deine Internetverbindung und versuche es noch einmal.",
   },
 };

@@ -12,13 +12,28 @@ export const chat = {
   signIn: "Sign in",
   setChannel: "Set channel",
   missing: {
-    noServer: { title: "Chat is not available", detail: "Chat needs an account, and accounts are not set up in this app." },
-    signedOut: { title: "Read chat here", detail: "With a free account you get your Twitch chat, events and quick messages." },
+    noServer: {
+      title: "Chat is not available",
+      detail: "Chat needs an account, and accounts are not set up in this app.",
+    },
+    signedOut: {
+      title: "Read chat here",
+      detail: "With a free account you get your Twitch chat, events and quick messages.",
+    },
     lapsed: { title: "Chat has stopped", detail: "Your sign-in has ended. Sign in again to get it back." },
-    noChannel: { title: "Set your Twitch channel", detail: "Its name is all it takes to see chat, subs, raids and bits." },
+    noChannel: {
+      title: "Set your Twitch channel",
+      detail: "Its name is all it takes to see chat, subs, raids and bits.",
+    },
     readOnly: { title: "No Twitch channel", detail: "Your trial has ended, so a channel cannot be set." },
-    unknownChannel: { title: "Channel not found", detail: "Twitch has no chat for “{{channel}}”. Check the spelling." },
-    offline: { title: "Chat is offline", detail: "Check this device’s internet connection. Scenelamp keeps trying." },
+    unknownChannel: {
+      title: "Channel not found",
+      detail: "Twitch has no chat for “{{channel}}”. Check the spelling.",
+    },
+    offline: {
+      title: "Chat is offline",
+      detail: "Check this device’s internet connection. Scenelamp keeps trying.",
+    },
   },
   roles: { broadcaster: "Broadcaster", moderator: "Moderator", vip: "VIP", subscriber: "Subscriber" },
   events: {
@@ -82,7 +97,8 @@ export const chat = {
     connectFailed: "Twitch could not be connected. Check your internet connection and try again.",
     disconnect: "Disconnect Twitch",
     disconnectTitle: "Disconnect Twitch?",
-    disconnectDetail: "Posting and follows stop on all your devices. You still see chat, subs, raids and bits.",
+    disconnectDetail:
+      "Posting and follows stop on all your devices. You still see chat, subs, raids and bits.",
     disconnectConfirm: "Disconnect",
     disconnectFailed: "Twitch could not be disconnected. Check your internet connection and try again.",
   },

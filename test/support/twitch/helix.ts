@@ -12,17 +12,24 @@ export function createHelix({ url, oauth, irc, eventSub }) {
 
   const badges = (...sets) => ({
     json: {
-      data: sets.map(([set_id, id, title]) => ({ set_id, versions: [{ id, title, image_url_2x: `${url}/art/${set_id}` }] })),
+      data: sets.map(([set_id, id, title]) => ({
+        set_id,
+        versions: [{ id, title, image_url_2x: `${url}/art/${set_id}` }],
+      })),
     },
   });
 
   function post({ body: { broadcaster_id, sender_id, message } }, { login, scopes }) {
-    if (!scopes.includes("user:write:chat") || sender_id !== idOf(login)) return failure(401, "The sender must have authorized the app");
+    if (!scopes.includes("user:write:chat") || sender_id !== idOf(login))
+      return failure(401, "The sender must have authorized the app");
     const channel = channelWithId(broadcaster_id);
     if (!channel || !message) return failure(400, "Missing required parameter");
     if ([...message].length > 500) return failure(422, "The message is too large");
     posts.push(message);
-    const message_id = irc.controls.say(login, message, { channel, badges: login === channel ? "broadcaster/1" : "" });
+    const message_id = irc.controls.say(login, message, {
+      channel,
+      badges: login === channel ? "broadcaster/1" : "",
+    });
     return { json: { data: [{ message_id, is_sent: true, drop_reason: null }] } };
   }
 
@@ -31,11 +38,19 @@ export function createHelix({ url, oauth, irc, eventSub }) {
     routes: {
       "POST /mock/chat/messages": authorized(post),
       "GET /mock/chat/badges/global": authorized(() =>
-        badges(["broadcaster", "1", "Broadcaster"], ["moderator", "1", "Moderator"], ["subscriber", "0", "Subscriber"]),
+        badges(
+          ["broadcaster", "1", "Broadcaster"],
+          ["moderator", "1", "Moderator"],
+          ["subscriber", "0", "Subscriber"],
+        ),
       ),
       "GET /mock/chat/badges": authorized(() => badges(["subscriber", "0", "Lamplighter"])),
       "GET /mock/channels/followers": authorized(({ query }) => ({
-        json: { total: eventSub.followers.length, data: eventSub.followers.slice(0, query.first ?? 20), pagination: {} },
+        json: {
+          total: eventSub.followers.length,
+          data: eventSub.followers.slice(0, query.first ?? 20),
+          pagination: {},
+        },
       })),
       "POST /eventsub/subscriptions": authorized(eventSub.subscribe),
       "DELETE /eventsub/subscriptions": authorized(() => ({ status: 204 })),

@@ -10,7 +10,8 @@ import { createOAuth, CREDENTIALS, failure } from "./oauth";
 
 export { OTHER_CHANNEL, STREAMER } from "./users";
 
-const ART = '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" fill="teal"/></svg>';
+const ART =
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" fill="teal"/></svg>';
 const ROUTES = { post: "POST /mock/chat/messages", token: "POST /auth/token", revoke: "POST /auth/revoke" };
 
 function respond(response, { status = 200, json, html }) {
@@ -49,7 +50,10 @@ export async function startFakeTwitch() {
     const answer = nextAnswers.get(route) ?? routes[route] ?? (() => failure(404, "Not Found"));
     nextAnswers.delete(route);
     requests.push(route);
-    respond(response, await answer({ query: Object.fromEntries(searchParams), headers: request.headers, body }));
+    respond(
+      response,
+      await answer({ query: Object.fromEntries(searchParams), headers: request.headers, body }),
+    );
   });
 
   const sockets = new WebSocketServer({ server }).on("connection", (socket, request) => {

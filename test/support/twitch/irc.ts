@@ -22,17 +22,27 @@ export function createIrc() {
     function join(room) {
       const channel = room.slice(1);
       if (!channelWithId(idOf(channel)))
-        return reply(`@msg-id=msg_channel_suspended :${HOST} NOTICE ${room} :This channel does not exist or has been suspended.`);
+        return reply(
+          `@msg-id=msg_channel_suspended :${HOST} NOTICE ${room} :This channel does not exist or has been suspended.`,
+        );
       joins++;
       readers.set(socket, channel);
-      const modes = { "emote-only": 0, "followers-only": -1, r9k: 0, "room-id": idOf(channel), slow: 0, "subs-only": 0 };
+      const modes = {
+        "emote-only": 0,
+        "followers-only": -1,
+        r9k: 0,
+        "room-id": idOf(channel),
+        slow: 0,
+        "subs-only": 0,
+      };
       reply(`:${nick}!${nick}@${nick}.${HOST} JOIN ${room}`, `${tagged(modes)} :${HOST} ROOMSTATE ${room}`);
     }
 
     socket.on("close", () => readers.delete(socket));
     socket.on("message", (data) => {
       const [command, first, ...rest] = String(data).trim().replace(" :", " ").split(" ");
-      if (command === "CAP" && first === "LS") reply(`:${HOST} CAP * LS :twitch.tv/tags twitch.tv/commands twitch.tv/membership`);
+      if (command === "CAP" && first === "LS")
+        reply(`:${HOST} CAP * LS :twitch.tv/tags twitch.tv/commands twitch.tv/membership`);
       if (command === "CAP" && first === "REQ") reply(`:${HOST} CAP * ACK :${rest.join(" ")}`);
       if (command === "PING") reply(`:${HOST} PONG ${HOST} :${first}`);
       if (command === "JOIN") join(first);
@@ -51,7 +61,14 @@ export function createIrc() {
     return tags.id;
   }
 
-  const userTags = (login) => ({ id: randomUUID(), badges: "", color: "", emotes: "", "display-name": login, "user-id": idOf(login) });
+  const userTags = (login) => ({
+    id: randomUUID(),
+    badges: "",
+    color: "",
+    emotes: "",
+    "display-name": login,
+    "user-id": idOf(login),
+  });
 
   /** Gives the message's id. `tags` are Twitch's own, and `channel`. */
   const say = (login, text, tags = {}) =>
@@ -59,7 +76,12 @@ export function createIrc() {
 
   function notice(login, kind, parameters, text = "") {
     const tags = Object.entries(parameters).map(([name, value]) => [`msg-param-${name}`, value]);
-    broadcast(HOST, "USERNOTICE", text, { ...userTags(login), login, "msg-id": kind, ...Object.fromEntries(tags) });
+    broadcast(HOST, "USERNOTICE", text, {
+      ...userTags(login),
+      login,
+      "msg-id": kind,
+      ...Object.fromEntries(tags),
+    });
   }
 
   const giftTo = (login, recipient, more = {}) =>
@@ -78,8 +100,10 @@ export function createIrc() {
         for (let index = 0; index < count; index++) giftTo(login, `lucky${index}`, gift);
       },
       raid: (login, viewerCount) => notice(login, "raid", { displayName: login, login, viewerCount }),
-      deleteMessage: (id) => broadcast(HOST, "CLEARMSG", "the text", { login: "someone", "target-msg-id": id }),
-      timeOut: (login) => broadcast(HOST, "CLEARCHAT", login, { "ban-duration": 600, "target-user-id": idOf(login) }),
+      deleteMessage: (id) =>
+        broadcast(HOST, "CLEARMSG", "the text", { login: "someone", "target-msg-id": id }),
+      timeOut: (login) =>
+        broadcast(HOST, "CLEARCHAT", login, { "ban-duration": 600, "target-user-id": idOf(login) }),
       ban: (login) => broadcast(HOST, "CLEARCHAT", login, { "target-user-id": idOf(login) }),
       clearChat: () => broadcast(HOST, "CLEARCHAT", "", {}),
       /** The channel of each open connection. */

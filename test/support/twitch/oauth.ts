@@ -49,8 +49,11 @@ export function createOAuth() {
 
   const routes = {
     "GET /auth/authorize"({ query }) {
-      if (query.client_id !== CREDENTIALS.clientId || query.response_type !== "code") return failure(400, "invalid client");
-      return { html: `<a href="${decide(query, STREAMER)}">Authorize</a> <a href="${decide(query, null)}">Cancel</a>` };
+      if (query.client_id !== CREDENTIALS.clientId || query.response_type !== "code")
+        return failure(400, "invalid client");
+      return {
+        html: `<a href="${decide(query, STREAMER)}">Authorize</a> <a href="${decide(query, null)}">Cancel</a>`,
+      };
     },
     "POST /auth/token"({ query }) {
       if (query.client_secret !== CREDENTIALS.clientSecret) return failure(403, "invalid client secret");
@@ -60,14 +63,23 @@ export function createOAuth() {
       const consent = store.get(secret);
       store.delete(secret);
       if (!consent) return failure(400, isRefresh ? "Invalid refresh token" : "Invalid authorization code");
-      if (!isRefresh && consent.redirect_uri !== query.redirect_uri) return failure(400, "Parameter redirect_uri does not match");
+      if (!isRefresh && consent.redirect_uri !== query.redirect_uri)
+        return failure(400, "Parameter redirect_uri does not match");
       return tokensFor(consent);
     },
     "GET /auth/validate"({ headers }) {
       const consent = consentOf(headers);
       if (!consent) return failure(401, "invalid access token");
       const { login, scopes } = consent;
-      return { json: { client_id: CREDENTIALS.clientId, login, scopes, user_id: login && idOf(login), expires_in: 14_000 } };
+      return {
+        json: {
+          client_id: CREDENTIALS.clientId,
+          login,
+          scopes,
+          user_id: login && idOf(login),
+          expires_in: 14_000,
+        },
+      };
     },
     "POST /auth/revoke"({ query }) {
       const revoked = accessTokens.get(query.token);
@@ -84,7 +96,8 @@ export function createOAuth() {
     controls: {
       /** Every code, token and secret so far, for checking that none got out. */
       secrets,
-      consent: (consentUrl, login = STREAMER) => decide(Object.fromEntries(new URL(consentUrl).searchParams), login),
+      consent: (consentUrl, login = STREAMER) =>
+        decide(Object.fromEntries(new URL(consentUrl).searchParams), login),
       consents: () => [...refreshTokens.values()].map(({ login }) => login),
       expireAccessTokens: () => accessTokens.clear(),
     },
