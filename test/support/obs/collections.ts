@@ -45,6 +45,7 @@ function mainCollection(options: CollectionOptions): TestCollection {
           name: "Black and White",
           kind: "color_filter_v2",
           enabled: false,
+          settings: { saturation: -1 },
           tint: (colour) => colord(colour).grayscale().toHex(),
         },
       ],

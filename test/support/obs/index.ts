@@ -1,1 +1,2 @@
 export { startFakeObs } from "./fake";
+export { startRealObs } from "./real";

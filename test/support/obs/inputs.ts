@@ -1,8 +1,9 @@
-import type { Canvas, InputPlan, Layer } from "../../../src/features/demo/studio/plan";
+import type { Canvas, FilterPlan, InputPlan, Layer } from "../../../src/features/demo/studio/plan";
 
 /** An input for both kinds of OBS: the fake reads the plan, and real OBS the settings. */
 export interface TestInput extends InputPlan {
   settings: object;
+  filters?: (FilterPlan & { settings: object })[];
 }
 
 export const VIDEO_SIZE = { width: 320, height: 180 };
