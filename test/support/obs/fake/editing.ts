@@ -1,4 +1,4 @@
-import { announceCreated, announceRemoved } from "../../../../src/features/demo/studio/collections";
+import { announceCreated } from "../../../../src/features/demo/studio/collections";
 import {
   findInput,
   findItem,
@@ -7,33 +7,27 @@ import {
   inputFields,
   refuse,
   sceneFields,
-  sourceFields,
+  itemFields,
   Status,
   type Handlers,
 } from "../../../../src/features/demo/studio/requests";
-import { addItem, createSource, type Item, type Source } from "../../../../src/features/demo/studio/sources";
+import { addItem, createSource, type Source } from "../../../../src/features/demo/studio/sources";
 import type { Studio } from "../../../../src/features/demo/studio/studio";
 import { listScenes } from "../../../../src/features/demo/studio/switching";
 import type { InputPlan } from "../../../../src/features/demo/studio/plan";
 import { colourInput } from "../inputs";
+import { createRemoval, holds } from "./removal";
 
 const AUDIO_KINDS = /ffmpeg|vlc|browser|(in|out)put_capture/;
 
-const holds = (container: Source, wanted: Source): boolean =>
-  container === wanted || container.items.some(({ source }) => holds(source, wanted));
-
 /** What a streamer does in OBS's own window, and the app never does. */
-export function createEditing({ world, switching }: Studio) {
+export function createEditing({ world, switching, handlers: { GetSourceScreenshot } }: Studio) {
   const announceScenes = () => world.emit("SceneListChanged", { scenes: listScenes(world) });
   const freeName = (name: string) =>
     world.collection.sources.has(name) ? refuse(Status.alreadyExists) : name;
   const itemOf = (container: Source, name: string) =>
     container.items.find(({ source }) => source.name === name) ?? refuse(Status.notFound);
-  const itemFields = (container: Source, { id, source }: Item) => ({
-    ...sceneFields(container),
-    ...sourceFields(source),
-    sceneItemId: id,
-  });
+  const removal = createRemoval(world);
 
   function create(plan: InputPlan) {
     const source = createSource(plan);
@@ -58,34 +52,16 @@ export function createEditing({ world, switching }: Studio) {
     return { sceneItemId: item.id };
   }
 
-  function takeOut(container: Source, item: Item) {
-    container.items = container.items.filter((each) => each !== item);
-    world.emit("SceneItemRemoved", itemFields(container, item));
-  }
-
-  function remove(source: Source) {
-    const { collection } = world;
-    if (!collection.sources.delete(source.name)) return;
-    if (collection.mic === source) collection.mic = null;
-    if (collection.desktop === source) collection.desktop = null;
-    announceRemoved(world, source);
-    for (const container of collection.sources.values()) {
-      for (const item of container.items) if (item.source === source) takeOut(container, item);
-    }
-    source.items.forEach(removeIfOrphaned);
-  }
-
-  function removeIfOrphaned({ source }: Item) {
-    const { scenes, mic, desktop } = world.collection;
-    if (source !== mic && source !== desktop && !scenes.some((scene) => holds(scene, source))) remove(source);
-  }
-
   function announceOrder(container: Source) {
     const sceneItems = container.items.map(({ id }, sceneItemIndex) => ({ sceneItemId: id, sceneItemIndex }));
     world.emit("SceneItemListReindexed", { ...sceneFields(container), sceneItems });
   }
 
   const handlers: Handlers = {
+    GetSourceScreenshot(request) {
+      removal.render(findSource(world, request.sourceName, request.sourceUuid));
+      return GetSourceScreenshot?.(request);
+    },
     CreateScene({ sceneName }) {
       const scene = create({ name: sceneName, kind: "scene" });
       world.collection.scenes.unshift(scene);
@@ -98,7 +74,7 @@ export function createEditing({ world, switching }: Studio) {
       const index = scenes.indexOf(scene);
       const neighbour = scenes[index - 1] ?? scenes[index + 1] ?? refuse(Status.failed);
       scenes.splice(index, 1);
-      remove(scene);
+      removal.removeSource(scene);
       if (world.preview === scene) switching.setPreview(neighbour);
       if (program === scene) switching.transitionTo(neighbour);
       announceScenes();
@@ -114,7 +90,7 @@ export function createEditing({ world, switching }: Studio) {
       const input = create({ name: inputName, kind: inputKind, layer, sound });
       return { inputUuid: input.uuid, ...place(scene, input, sceneItemEnabled) };
     },
-    RemoveInput: (request) => remove(findInput(world, request)),
+    RemoveInput: (request) => removal.removeSource(findInput(world, request)),
     SetInputName({ newInputName, ...address }) {
       const input = findInput(world, address);
       world.emit("InputNameChanged", { oldInputName: rename(input, newInputName), ...inputFields(input) });
@@ -126,8 +102,7 @@ export function createEditing({ world, switching }: Studio) {
       place(findScene(world, address), findSource(world, sourceName, sourceUuid), sceneItemEnabled),
     RemoveSceneItem(request) {
       const { container, item } = findItem(world, request);
-      takeOut(container, item);
-      removeIfOrphaned(item);
+      removal.removeItem(container, item);
     },
     SetSceneItemIndex({ sceneItemIndex, ...address }) {
       const { container, item } = findItem(world, address);

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { CloseCode, ObsRefusal, ObsStatus, type BatchRequest } from "../../../../src/features/obs";
+import { CloseCode, type BatchRequest } from "../../../../src/features/obs";
 import type { StudioPlan } from "../../../../src/features/demo/studio/plan";
+import { refuse, Status } from "../../../../src/features/demo/studio/requests";
 import { DEMO_SHOW } from "../../../../src/features/demo/studio/show";
 import { asResult, createStudio } from "../../../../src/features/demo/studio/studio";
 import { announceRemoved } from "../../../../src/features/demo/studio/collections";
@@ -12,9 +13,10 @@ import { createEditing } from "./editing";
 import { createFaults, type Fields } from "./faults";
 import { createListener } from "./listener";
 import { createFakeService } from "./service";
-import { VERSIONS } from "./versions";
+import { VERSIONS, type Version } from "./versions";
 
 const REMOVALS_TO_EXIT_MS = 200;
+const ONLY_IN_A_BATCH = 206;
 
 interface FakeObsOptions extends ObsOptions {
   /** One loopback address. */
@@ -52,7 +54,7 @@ function testPlan(options: FakeObsOptions): StudioPlan {
 /** The simulated studio behind a real socket, with every way in which OBS and a network misbehave. */
 export async function startFakeObs(options: FakeObsOptions = {}) {
   const { host = "127.0.0.1", password = "", version: versionName = "current" } = options;
-  const version = VERSIONS[versionName === "v4" ? 27 : versionName];
+  const version: Version = VERSIONS[versionName === "v4" ? 27 : versionName];
   const studio = createStudio(options.demo ? DEMO_SHOW : testPlan(options));
   const { world, outputs, handlers } = studio;
   const editing = createEditing(studio);
@@ -63,8 +65,7 @@ export async function startFakeObs(options: FakeObsOptions = {}) {
   let phase: "loading" | "running" | "quitting" = "running";
 
   Object.assign(handlers, editing.handlers);
-  const about = { ...(await studio.answer({ requestType: "GetVersion" })), ...version.numbers };
-  handlers.GetVersion = () => about;
+  Object.assign(handlers, version.adapt?.({ ...handlers }));
   outputs.replayBuffer.setUp.isAvailable = options.replayBuffer ?? true;
   outputs.virtualCamera.setUp.isAvailable = options.virtualCamera ?? true;
 
@@ -76,8 +77,11 @@ export async function startFakeObs(options: FakeObsOptions = {}) {
     // The sample OBS runs for days, and nobody reads its log.
     if (!options.demo) requests.push(received);
     if (isTearingDown()) hazards.push(received);
-    const act = () =>
-      isGuarding() ? Promise.reject(new ObsRefusal(ObsStatus.notReady)) : studio.answer(request);
+    const act = async () => {
+      if (isGuarding()) refuse(Status.notReady);
+      if (received.type === "Sleep" && batch === undefined) refuse(ONLY_IN_A_BATCH);
+      return studio.answer(request);
+    };
     return asResult(faults.passRequest(received.type, received.data, act));
   }
 
@@ -118,11 +122,7 @@ export async function startFakeObs(options: FakeObsOptions = {}) {
 
   const call: ObsHandle["call"] = async (requestType, requestData) => {
     const reply = await studio.answer({ requestType, requestData });
-    return (
-      reply
-        ? JSON.parse(JSON.stringify(reply, "omitUnknown" in version ? version.omitUnknown : undefined))
-        : undefined
-    ) as never;
+    return (reply && JSON.parse(JSON.stringify(reply, version.omitUnknown))) as never;
   };
 
   const obs = {
