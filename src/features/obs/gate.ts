@@ -3,6 +3,8 @@ import type { ObsEventType } from "./protocol";
 
 /** With the heartbeat's second, a frozen PC is noticed within 6 s, and a 3 s stall drops nothing. */
 const ANSWER_TIMEOUT_MS = 4500;
+/** A frozen PC runs what it was sent whenever it wakes, so after this much silence commands stay here. */
+const STALL_MS = 1000;
 const QUIET_AFTER_REMOVAL_MS = 500;
 /** A script that removes items without pause must not lock the remote out. */
 const LONGEST_ITEM_HOLD_MS = 1000;
@@ -20,6 +22,7 @@ export const GATE_EVENTS = [...REMOVALS];
 export function createGate(onSilence: () => void) {
   const unanswered = new Set<() => void>();
   let isShut = false;
+  let silence: { since: number; commands: (() => void)[] } | null = null;
   let hold: {
     since: number;
     timer: ReturnType<typeof setTimeout>;
@@ -31,6 +34,12 @@ export function createGate(onSilence: () => void) {
     const held = hold ? [...hold.events, ...hold.requests] : [];
     hold = null;
     held.forEach((run) => run());
+  }
+
+  function hear() {
+    const commands = silence?.commands ?? [];
+    silence = null;
+    commands.forEach((admit) => admit());
   }
 
   function awaitQuiet(type: ObsEventType) {
@@ -46,7 +55,7 @@ export function createGate(onSilence: () => void) {
   }
 
   return {
-    passRequest<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+    passRequest<Answer>(send: () => Promise<Answer>, isCommand = false): Promise<Answer> {
       if (isShut) return Promise.reject(new LinkInterrupted());
       return new Promise((resolve, reject) => {
         let timer: ReturnType<typeof setTimeout> | undefined;
@@ -59,18 +68,25 @@ export function createGate(onSilence: () => void) {
           reject(new LinkInterrupted());
         };
         const start = () => {
+          silence ??= { since: Date.now(), commands: [] };
           timer = setTimeout(onSilence, ANSWER_TIMEOUT_MS);
-          void send().then(resolve, reject).finally(finish);
+          void send().then(resolve, reject).then(finish).then(hear);
+        };
+        const admit = () => {
+          if (hold) hold.requests.push(admit);
+          else if (isCommand && silence && Date.now() - silence.since > STALL_MS)
+            silence.commands.push(admit);
+          else start();
         };
         unanswered.add(interrupt);
-        if (hold) hold.requests.push(start);
-        else start();
+        admit();
       });
     },
 
     passEvent(type: ObsEventType, deliver: () => void) {
       if (isShut) return;
       if (REMOVALS.has(type)) awaitQuiet(type);
+      hear();
       if (hold && STRUCTURE_CHANGE.test(type)) hold.events.push(deliver);
       else deliver();
     },
@@ -80,6 +96,7 @@ export function createGate(onSilence: () => void) {
       isShut = true;
       clearTimeout(hold?.timer);
       hold = null;
+      silence = null;
       unanswered.forEach((interrupt) => interrupt());
     },
 

@@ -8,7 +8,8 @@ import { CloseCode, ObsStatus, type ObsServices, type ObsSession } from "./proto
 
 const OLDEST_OBS = 28;
 const NOT_READY_RETRY_MS = 400;
-const LONGEST_LOAD_MS = 45_000;
+const LONGEST_SWITCH_MS = 45_000;
+const LONGEST_FIRST_LOAD_MS = 25_000;
 
 export interface Line {
   session: ObsSession;
@@ -29,6 +30,8 @@ export function createLifecycle(hooks: LifecycleHooks) {
   const store = createStore(() => IDLE_LINK);
   const backoff = createBackoff(() => void redial());
   let target: ObsTarget | null = null;
+  /** Where to go back to when a `connect` fails after it has taken the link over. */
+  let fallback: ObsTarget | null = null;
   let line: Line | null = null;
   /** Raised whenever work under way is overtaken, so that it stops at its next step. */
   let turn = 0;
@@ -53,6 +56,7 @@ export function createLifecycle(hooks: LifecycleHooks) {
     const hopeless = failure === "authentication" || failure === "kicked";
     store.setState({ status: hopeless ? "stopped" : "reconnecting", failure, roundTripMs: null });
     if (!hopeless) backoff.schedule();
+    else if (fallback === target) fallback = null;
   }
 
   const loseBy = (error: unknown) => lose(error instanceof ConnectError ? error.reason : "unreachable");
@@ -91,7 +95,7 @@ export function createLifecycle(hooks: LifecycleHooks) {
   function sitOutSwitch() {
     pause();
     markSwitching();
-    switchTimer = setTimeout(() => lose("unreachable"), LONGEST_LOAD_MS);
+    switchTimer = setTimeout(() => lose("unreachable"), LONGEST_SWITCH_MS);
   }
 
   function adopt(session: ObsSession) {
@@ -143,18 +147,34 @@ export function createLifecycle(hooks: LifecycleHooks) {
       session.close();
       throw new ConnectError("unreachable");
     }
-    const previous = target;
     aimAt(next);
     adopt(session);
-    await until(store, ({ status }) => status !== "connecting", LONGEST_LOAD_MS);
+    // An OBS that is still starting can swallow a request, so one lost socket is not the end.
+    await until(
+      store,
+      ({ status, failure }) =>
+        target !== next || status === "ready" || (failure ?? "unreachable") !== "unreachable",
+      LONGEST_FIRST_LOAD_MS,
+    );
+    if (target !== next) throw new ConnectError("unreachable");
     const { status, failure } = store.getState();
-    if (target === next && status === "ready") return;
-    if (target === next) resume(previous);
-    throw new ConnectError(failure ?? "unreachable");
+    if (status !== "ready") {
+      resume(fallback);
+      throw new ConnectError(failure ?? "unreachable");
+    }
+    fallback = next;
   }
 
   function resume(next: ObsTarget | null) {
+    fallback = next;
     aimAt(next);
+    void redial();
+  }
+
+  /** Also overtakes a dial under way, which may be left over from before the device slept. */
+  function retryNow() {
+    if (line || store.getState().status !== "reconnecting") return;
+    backoff.reset();
     void redial();
   }
 
@@ -164,7 +184,7 @@ export function createLifecycle(hooks: LifecycleHooks) {
     connect,
     resume,
     reload,
-    retryNow: backoff.hurry,
-    disconnect: () => aimAt(null),
+    retryNow,
+    disconnect: () => resume(null),
   };
 }

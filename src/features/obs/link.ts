@@ -20,6 +20,7 @@ import {
   type ObsServices,
   type ObsSession,
 } from "./protocol";
+import { keepScreenAwake } from "./wakefulness";
 
 const HEARTBEAT_MS = 1000;
 
@@ -94,7 +95,7 @@ export function createObsLink({
     if (!current || (isCommand && store.getState().status !== "ready")) throw new LinkInterrupted();
     if (isCommand) commandsInFlight.setState((count) => count + 1);
     try {
-      return await current.gate.passRequest(() => call(current.session));
+      return await current.gate.passRequest(() => call(current.session), isCommand);
     } catch (error) {
       const isLoading = error instanceof ObsRefusal && error.code === ObsStatus.notReady;
       if (isLoading && store.getState().status === "ready") reload();
@@ -127,15 +128,7 @@ export function createObsLink({
     store.setState({ roundTripMs: Date.now() - sentAt });
   });
 
-  let allowSleep: (() => void) | null = null;
-  store.subscribe(({ status, loaded }) => {
-    if (loaded && status !== "stopped") {
-      allowSleep ??= keepAwake();
-    } else {
-      allowSleep?.();
-      allowSleep = null;
-    }
-  });
+  keepScreenAwake(store, keepAwake);
   for (const signal of [foreground, online])
     onDispose(signal.subscribe((isOn) => isOn && controls.retryNow()));
   onDispose(controls.disconnect);

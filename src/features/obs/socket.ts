@@ -3,17 +3,19 @@ import { ConnectError, LinkInterrupted, ObsRefusal, type ConnectFailure } from "
 import { CloseCode, STATE_EVENTS, type ObsEndpoint, type ObsSession } from "./protocol";
 
 const HANDSHAKE_TIMEOUT_MS = 5000;
+const QUIT_REASON = "Server stopping.";
 
 type Stage = "connecting" | "open" | "greeted" | "challenged";
 
 function explainFailure(stage: Stage, error?: unknown): ConnectFailure {
   const code = error instanceof OBSWebSocketError ? error.code : undefined;
+  const reason = error instanceof Error ? error.message : "";
+  if (reason === QUIT_REASON) return "unreachable";
   // iOS can report OBS's "wrong password" close as a plain end of the stream.
   if (code === CloseCode.authenticationFailed || (stage === "challenged" && code === CloseCode.goingAway)) {
     return "authentication";
   }
-  const refusedHandshake =
-    (code ?? 0) >= 4000 || (error instanceof Error && /subprotocol/i.test(error.message));
+  const refusedHandshake = (code ?? 0) >= 4000 || /subprotocol/i.test(reason);
   return stage === "open" || refusedHandshake ? "outdated" : "unreachable";
 }
 
