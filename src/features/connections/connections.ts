@@ -73,11 +73,7 @@ export async function createConnections(needs: Needs) {
     const { address } = order;
     const known = savedAt(all(), address);
     const id = (known ?? find(order.movedId))?.id ?? newId();
-    const password = await signIn(
-      order,
-      id,
-      order.password ? spellingsOf(order.password) : [await passwords.read(id)],
-    );
+    const password = await signIn(order, id, spellingsOf(order.password || (await passwords.read(id))));
 
     const used = { address, lastUsedAt: new Date().toISOString() };
     if (find(id)) update(id, used);
@@ -115,6 +111,19 @@ export async function createConnections(needs: Needs) {
     await passwords.write(id, "");
   }
 
+  /** An edited password is saved as typed, and may be right only in another spelling. */
+  async function tryOtherSpellings({ id, address }: SavedConnection) {
+    const [, ...others] = spellingsOf(await passwords.read(id));
+    if (others.length === 0) return;
+    latestOrder = { address };
+    const accepted = await signIn(latestOrder, id, others).catch(() => null);
+    if (accepted !== null) await passwords.write(id, accepted);
+  }
+
+  obs.store.subscribe(({ failure, targetId }, before) => {
+    const refused = failure === "authentication" && failure !== before.failure && find(targetId);
+    if (refused) void tryOtherSpellings(refused);
+  });
   await resume(store.getState().resumeId);
 
   return {

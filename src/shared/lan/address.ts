@@ -21,7 +21,7 @@ export type ParsedAddress =
 const WRAPPING = /^[\s"'<„“”‘’]+|[\s"'>“”‘’]+$/g;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
 const PARTS = /^(?:([a-z]+)\s*:\/\/)?([^/?#]*)([^]*)$/i;
-const HOST_NAME = /^(?=.{1,253}$)(\w[\w-]*\.)*(?!\d+$)\w[\w-]*$/;
+const HOST_NAME = /^(?=.{1,253}$)(\w[\w-]*\.)*(?!(\d+|0x[\da-f]*)$)\w[\w-]*$/;
 
 export const formatAddress = ({ host, port }: LanAddress) => `${host}:${port}`;
 export const isSameAddress = (a: LanAddress, b: LanAddress) => a.host === b.host && a.port === b.port;
@@ -57,7 +57,7 @@ function parseHost(text: string) {
 
 function splitOffPort(authority: string, scheme: string | null): [host: string, port?: string] {
   // OBS writes an IPv6 address without brackets, and always ends it with the port.
-  const pattern = scheme === "obsws" ? /^(.*):([^:\]]*)$/ : /^(\[.*\]|[^:]*):([^:]*)$/;
+  const pattern = scheme === "obsws" ? /^(.*):([^:\]]*)$/ : /^(\[.*\]|[^:]*):([^:@]*)$/;
   const [, host = authority, port] = pattern.exec(authority) ?? [];
   return [host, port];
 }
