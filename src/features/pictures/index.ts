@@ -1,0 +1,2 @@
+export { LivePicture } from "./LivePicture";
+export { createPictures, PicturesContext, usePictures, type Pictures } from "./pictures";

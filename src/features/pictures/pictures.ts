@@ -1,0 +1,114 @@
+import { createStore } from "zustand/vanilla";
+import type { Core } from "../../shared/core";
+import { featureContext } from "../../shared/featureContext";
+import { withEntry, withoutEntry } from "../../shared/maps";
+import { ignoreObsFailure, ObsRefusal, type ObsLink } from "../obs";
+import { nextShot, type Frame, type Shot, type Watch } from "./schedule";
+
+export const PICTURE_KINDS = {
+  monitor: { maxWidth: 960, intervalMs: 1000 },
+  thumbnail: { maxWidth: 320, intervalMs: 2000 },
+} as const;
+
+const JPEG_QUALITY = 55;
+/** A screenshot takes OBS's graphics lock, so routine ones leave it room to render between them. */
+const REST_MS = 40;
+/** About as long as a tap lasts. */
+const TOUCH_HOLD_MS = 250;
+const FRAMES_KEPT = 256;
+
+/** Takes one screenshot at a time, of what is on screen, and stands back for commands. */
+export function createPictures({ obs, foreground, onDispose }: Core & { obs: ObsLink }) {
+  const frames = createStore<ReadonlyMap<string, Frame>>(() => new Map());
+  const watches = new Set<Watch>();
+  const outdated = new Set<string>();
+  let isShooting = false;
+  let restUntil = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function keep(source: string, frame: Frame) {
+    // Moved to the end, so that the first entry is always the one refreshed longest ago.
+    const kept = withEntry(withoutEntry(frames.getState(), source), source, frame);
+    const [oldest = source] = kept.keys();
+    frames.setState(kept.size > FRAMES_KEPT ? withoutEntry(kept, oldest) : kept, true);
+  }
+
+  async function shoot({ source, width }: Shot) {
+    const askedAt = Date.now();
+    isShooting = true;
+    outdated.delete(source);
+    try {
+      // A height as well would stretch the picture.
+      const { imageData } = await obs.request("GetSourceScreenshot", {
+        sourceName: source,
+        imageFormat: "jpeg",
+        imageWidth: width,
+        imageCompressionQuality: JPEG_QUALITY,
+      });
+      keep(source, { uri: imageData, width, askedAt });
+    } catch (error) {
+      if (error instanceof ObsRefusal) keep(source, { uri: null, width, askedAt });
+      ignoreObsFailure(error);
+    } finally {
+      isShooting = false;
+      restUntil = Math.max(restUntil, Date.now() + REST_MS);
+      wakeIn(0);
+    }
+  }
+
+  function wakeIn(delayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(advance, delayMs);
+  }
+
+  function advance() {
+    const isFree =
+      obs.store.getState().status === "ready" &&
+      foreground.getState() &&
+      obs.commandsInFlight.getState() === 0;
+    const now = Date.now();
+    const shot = isFree && !isShooting ? nextShot(watches, frames.getState(), outdated, now) : undefined;
+    if (!shot) return;
+    if (restUntil > now + TOUCH_HOLD_MS) restUntil = now;
+    const waitMs = shot.isUrgent ? 0 : Math.max(shot.dueAt, restUntil) - now;
+    if (waitMs > 0) wakeIn(waitMs);
+    else void shoot(shot);
+  }
+
+  obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) => {
+    const frame = frames.getState().get(oldSceneName);
+    if (frame) frames.setState((all) => withEntry(withoutEntry(all, oldSceneName), sceneName, frame), true);
+  });
+  obs.store.subscribe(advance);
+  // Not at once: the command's result decides which picture is needed most.
+  obs.commandsInFlight.subscribe(() => wakeIn(0));
+  onDispose(foreground.subscribe(advance));
+  onDispose(() => clearTimeout(timer));
+
+  return {
+    frames,
+    watch(watch: Watch) {
+      watches.add(watch);
+      advance();
+      return () => void watches.delete(watch);
+    },
+    /** Retakes these pictures as soon as they are on screen. */
+    refresh(sources: Iterable<string>) {
+      for (const source of sources) outdated.add(source);
+      advance();
+    },
+    /** A finger is down, so a command is likely: its answer should not queue behind a picture. */
+    makeWay() {
+      restUntil = Date.now() + TOUCH_HOLD_MS;
+    },
+    forgetAll() {
+      outdated.clear();
+      frames.setState(new Map(), true);
+      advance();
+    },
+  };
+}
+
+export type Pictures = ReturnType<typeof createPictures>;
+
+export const [PicturesContext, usePictures] = featureContext<Pictures>("pictures");
