@@ -8,7 +8,7 @@ export interface RecordFormat<Value extends object> {
   key: string;
   version: number;
   schema: z.ZodType<Value>;
-  initial: Value;
+  initial: NoInfer<Value>;
 }
 
 export function writeRecord<Value extends object>(

@@ -1,0 +1,10 @@
+export { ScenesContext, useSceneNames, useScenes, useScenesState } from "./hooks";
+export { createScenes, type Scenes } from "./scenes";
+export type { Side } from "./switching";
+export { Monitor } from "./ui/Monitor";
+export { SceneButton } from "./ui/SceneButton";
+export { SceneGrid } from "./ui/SceneGrid";
+export { ScenesPanel } from "./ui/ScenesPanel";
+export { SceneTag } from "./ui/SceneTag";
+export { StudioModeSwitch } from "./ui/StudioModeSwitch";
+export { TransitionButton } from "./ui/TransitionButton";

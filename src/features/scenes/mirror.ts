@@ -1,0 +1,103 @@
+import { createStore } from "zustand/vanilla";
+import { createRereader, ignoreObsFailure, type ObsEventType, type ObsLink } from "../obs";
+import { readCanvas, readScenes, readStage, readTransitions } from "./reads";
+import { NO_SCENES, reduceScenes, type ScenesChange } from "./state";
+
+/** Reordering scenes sends no event, and frequent reads could meet a quitting OBS. */
+const SILENT_CHANGES_MS = 20_000;
+/** OBS announces a transition a moment before it names the new scene. */
+const SECOND_LOOK_MS = 150;
+/** OBS's longest transition, in case its end is never announced. */
+export const LONGEST_TRANSITION_MS = 21_000;
+
+type Facts = Extract<ScenesChange, { type: "learned" }>["facts"];
+
+/**
+ * Keeps the scene state equal to OBS's. Events only prompt a read: they come late, overtake each
+ * other, and on leaving studio mode even name the wrong scene.
+ */
+export function mirrorScenes(obs: ObsLink) {
+  const store = createStore(() => NO_SCENES);
+  const dispatch = (action: ScenesChange) => store.setState((state) => reduceScenes(state, action), true);
+  const learn = (facts: Facts) => dispatch({ type: "learned", facts });
+
+  const rereadStage = createRereader(
+    () => readStage(obs),
+    (stage) => dispatch({ type: "staged", stage }),
+  );
+  const rereadScenes = createRereader(() => readScenes(obs), learn);
+  const rereadTransitions = createRereader(() => readTransitions(obs), learn);
+  const inBackground = (read: () => Promise<unknown>) => () => void read().catch(ignoreObsFailure);
+  const rereadOn = (types: ObsEventType[], read: () => Promise<unknown>) =>
+    types.forEach((type) => obs.on(type, inBackground(read)));
+
+  async function load() {
+    const [{ currentSceneCollectionName: collection, sceneCollections }, scenes, transitions, canvas, stage] =
+      await Promise.all([
+        obs.request("GetSceneCollectionList"),
+        readScenes(obs),
+        readTransitions(obs),
+        readCanvas(obs),
+        readStage(obs),
+      ]);
+    const home = { connectionId: obs.store.getState().targetId ?? "", collection };
+    dispatch({
+      type: "loaded",
+      loaded: { home, collections: sceneCollections, ...scenes, ...transitions, ...canvas, ...stage },
+    });
+    // A switch during the load may have been overwritten by it.
+    await rereadStage();
+  }
+
+  let loading = Promise.resolve();
+  obs.onLoad(() => (loading = load()));
+  obs.onReset(() => dispatch({ type: "reset" }));
+  obs.poll(SILENT_CHANGES_MS, () =>
+    Promise.all([rereadScenes(), rereadTransitions(), readCanvas(obs).then(learn)]),
+  );
+
+  let transitionTimer: ReturnType<typeof setTimeout> | undefined;
+  function setTransitioning(isTransitioning: boolean) {
+    clearTimeout(transitionTimer);
+    if (isTransitioning) transitionTimer = setTimeout(() => setTransitioning(false), LONGEST_TRANSITION_MS);
+    learn({ isTransitioning });
+  }
+
+  let starts = 0;
+  obs.on("SceneTransitionStarted", ({ transitionName }) => {
+    setTimeout(inBackground(rereadStage), SECOND_LOOK_MS);
+    // A cut's start may be announced after its end.
+    if (store.getState().transitions.some(({ name, isCut }) => isCut && name === transitionName)) return;
+    starts++;
+    setTransitioning(true);
+  });
+  rereadOn(["CurrentProgramSceneChanged"], async () => {
+    const startsAtEnd = starts;
+    // In studio mode the end of a transition swaps the preview, which those who wait for it must see.
+    await rereadStage();
+    if (starts === startsAtEnd) setTransitioning(false);
+  });
+  obs.store.subscribe(({ status }) => status !== "ready" && setTransitioning(false));
+
+  obs.on("SceneNameChanged", ({ oldSceneName: from, sceneName: to, sceneUuid }) => {
+    const isOurs = store.getState().scenes.some(({ name, uuid }) => name === from && uuid === sceneUuid);
+    if (isOurs) dispatch({ type: "renamed", from, to });
+  });
+  obs.on("SceneCollectionListChanged", ({ sceneCollections }) => learn({ collections: sceneCollections }));
+  rereadOn(
+    [
+      "SceneTransitionStarted",
+      "CurrentPreviewSceneChanged",
+      "StudioModeStateChanged",
+      "SceneNameChanged",
+      "SceneRemoved",
+    ],
+    rereadStage,
+  );
+  rereadOn(["SceneCreated", "SceneRemoved", "SceneNameChanged", "SceneListChanged"], rereadScenes);
+  rereadOn(["CurrentSceneTransitionChanged", "CurrentSceneTransitionDurationChanged"], rereadTransitions);
+
+  return { store, dispatch, learn, rereadStage, rereadTransitions, whenLoaded: () => loading };
+}
+
+export type ScenesMirror = ReturnType<typeof mirrorScenes>;

@@ -1,0 +1,58 @@
+import { z } from "zod";
+import type { Core } from "../../shared/core";
+import { openRecord } from "../../shared/storedRecord";
+import type { ObsLink } from "../obs";
+import type { Pictures } from "../pictures";
+import { openCollectionList, type CollectionListFormat } from "./collectionList";
+import { identitySchema, matching, renamed } from "../../shared/identity";
+import { mirrorScenes } from "./mirror";
+import { readHelperScenes } from "./reads";
+import { createReairing } from "./reairing";
+import { CARD_SIZES } from "./sceneList";
+import { createSetup } from "./setup";
+import { createSwitching } from "./switching";
+
+export async function createScenes({ obs, pictures, ...core }: Core & { obs: ObsLink; pictures: Pictures }) {
+  const mirror = mirrorScenes(obs);
+  const { store } = mirror;
+  const openList = <Entry>(format: CollectionListFormat<Entry>) => openCollectionList(core, store, format);
+
+  const view = await openRecord(core, {
+    key: "scene-view",
+    version: 1,
+    schema: z.object({ cardSize: z.enum(CARD_SIZES) }),
+    initial: { cardSize: "medium" },
+  });
+  const hidden = await openList({ key: "hidden-scenes", entry: identitySchema, sceneOf: (scene) => scene });
+
+  obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) =>
+    hidden.update((all) => all.map((scene) => renamed(scene, oldSceneName, sceneName))),
+  );
+  // Another collection may use the same names for other scenes.
+  store.subscribe((state, before) => state.home !== before.home && pictures.forgetAll());
+
+  function setHidden(names: string[], isHidden: boolean) {
+    const { scenes } = store.getState();
+    const chosen = scenes.filter(({ name }) => names.includes(name));
+    hidden.update((all) => [
+      ...all.filter((entry) => !matching(scenes, entry).some((scene) => chosen.includes(scene))),
+      ...(isHidden ? chosen : []),
+    ]);
+  }
+
+  return {
+    ...createSwitching(obs, mirror, core.toasts),
+    ...createSetup(obs, mirror, core.toasts),
+    reair: createReairing(obs, mirror),
+    store,
+    view,
+    hidden: hidden.store,
+    setHidden,
+    findHelpers: (names: string[]) => readHelperScenes(obs, names),
+    /** Resolves once the scenes of the present connection and collection are known. */
+    whenLoaded: mirror.whenLoaded,
+    openList,
+  };
+}
+
+export type Scenes = Awaited<ReturnType<typeof createScenes>>;

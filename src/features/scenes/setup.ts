@@ -1,0 +1,50 @@
+import type { Toasts } from "../../shared/toasts";
+import { createWishes } from "../../shared/wishes";
+import { failureToast, type ObsLink } from "../obs";
+import type { ScenesMirror } from "./mirror";
+import { stageAtRest } from "./waits";
+
+/** What OBS accepts. */
+export const DURATION_MS = { least: 50, most: 20_000 };
+export const CHOICE = "choice";
+
+/** The commands that choose the transition, its duration and the scene collection. */
+export function createSetup(obs: ObsLink, mirror: ScenesMirror, toasts: Toasts) {
+  const onRefused = (_key: string, _value: unknown, error: unknown) =>
+    toasts.show(failureToast(error, (t) => t("scenes.setupRefused")));
+
+  const transitionWishes = createWishes<string>({
+    async send(_key, transitionName) {
+      // Changing it would cut a running transition short, on air.
+      await stageAtRest(obs, mirror);
+      await obs.request("SetCurrentSceneTransition", { transitionName });
+      mirror.learn({ transition: transitionName });
+    },
+    onRefused,
+  });
+
+  const durationWishes = createWishes<number>({
+    async send(_key, transitionDuration) {
+      await obs.request("SetCurrentSceneTransitionDuration", { transitionDuration });
+      mirror.learn({ durationMs: transitionDuration });
+    },
+    onRefused,
+  });
+
+  return {
+    transitionWishes: transitionWishes.store,
+    durationWishes: durationWishes.store,
+    chooseTransition: (name: string) => transitionWishes.wish(CHOICE, name),
+    chooseDuration: (milliseconds: number) =>
+      durationWishes.wish(CHOICE, Math.min(DURATION_MS.most, Math.max(DURATION_MS.least, milliseconds))),
+    async openCollection(name: string) {
+      try {
+        await obs.request("SetCurrentSceneCollection", { sceneCollectionName: name });
+      } catch (error) {
+        // The switch shuts the gate before OBS answers, which is how it succeeds.
+        if (obs.store.getState().status === "switching") return;
+        toasts.show(failureToast(error, (t) => t("scenes.collectionRefused", { name })));
+      }
+    },
+  };
+}

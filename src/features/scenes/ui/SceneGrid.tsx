@@ -1,0 +1,78 @@
+import { useMemo, useState } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSize } from "../../../shared/useSize";
+import { useScenesState } from "../hooks";
+import { CARD_GAP } from "../sceneList";
+import { RING_WIDTH } from "./SceneButton";
+import { SceneCard, sceneCardHeight } from "./SceneCard";
+
+const ROW_GAP = 8;
+/** A sliver of a card at the list's edge is not worth a screenshot. */
+const SLIVER = 12;
+
+interface SceneGridProps {
+  names: string[];
+  cardWidth: number;
+  /** Cards side by side in each row or, on a sideways shelf, one above the other. */
+  across: number;
+  sideways?: boolean;
+  /** The room at the left and right, at least enough for a card's ring. */
+  inset: number;
+  onOpen?: (name: string) => void;
+}
+
+/** Scrolling scene cards, of which only those in view cost screenshots. */
+export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }: SceneGridProps) {
+  const aspect = useScenesState((state) => state.aspect);
+  const [size, onLayout] = useSize();
+  const [offset, setOffset] = useState(0);
+  const rowHeight = sceneCardHeight(cardWidth, aspect, useWindowDimensions().fontScale) + ROW_GAP;
+  const length = sideways ? cardWidth + CARD_GAP : rowHeight;
+  const first = Math.floor((offset + SLIVER) / length);
+  const last = Math.floor((offset + (sideways ? size.width : size.height) - SLIVER) / length);
+  const lines = useMemo(
+    () =>
+      Array.from({ length: Math.ceil(names.length / across) }, (_, line) =>
+        names.slice(line * across, (line + 1) * across),
+      ),
+    [names, across],
+  );
+
+  return (
+    <FlatList
+      data={lines}
+      horizontal={sideways}
+      onLayout={onLayout}
+      onScroll={({ nativeEvent: { contentOffset } }) =>
+        setOffset(Math.round((sideways ? contentOffset.x : contentOffset.y) / SLIVER) * SLIVER)
+      }
+      scrollEventThrottle={100}
+      getItemLayout={(_lines, index) => ({ index, length, offset: index * length })}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
+      renderItem={({ item: line, index }) => (
+        <View style={sideways ? [styles.column, { width: length }] : [styles.row, { height: length }]}>
+          {line.map((name) => (
+            <SceneCard
+              key={name}
+              name={name}
+              width={cardWidth}
+              aspect={aspect}
+              isInView={index >= first && index <= last}
+              onOpen={onOpen}
+            />
+          ))}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: RING_WIDTH },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: CARD_GAP },
+  column: { gap: ROW_GAP, paddingBottom: CARD_GAP },
+});
