@@ -1,23 +1,26 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
-import { IconButton } from "./Button";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
 
-// Without this a browser takes the drag for a scroll. Phones ignore it.
-const claimsTouch = { touchAction: "none" } as ViewStyle;
+// Without touchAction a browser takes the drag for a scroll. Phones ignore it.
+const grip = { alignItems: "center", justifyContent: "center", touchAction: "none" } as ViewStyle;
 
 interface DragHandleProps {
   name: string;
   /** Moves the row by one place, for those who cannot drag. */
   onStep: (step: -1 | 1) => void;
+  /** Drawn in place of the usual grip. */
+  children?: ReactNode;
 }
 
 /** The grip of a row in a reorderable list. */
-export function DragHandle({ name, onStep }: DragHandleProps) {
+export function DragHandle({ name, onStep, children }: DragHandleProps) {
   const { t } = useTranslation();
   return (
-    <IconButton
-      icon="reorder-two"
+    <Tappable
       label={t("common.reorder", { name })}
       onPressIn={useReorderableDrag()}
       accessibilityActions={[
@@ -25,7 +28,9 @@ export function DragHandle({ name, onStep }: DragHandleProps) {
         { name: "down", label: t("common.moveDown") },
       ]}
       onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === "up" ? -1 : 1)}
-      style={claimsTouch}
-    />
+      style={grip}
+    >
+      {children ?? <Icon name="reorder-two" color="quiet" />}
+    </Tappable>
   );
 }

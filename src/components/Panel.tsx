@@ -39,7 +39,14 @@ export function PanelHeader({ title, detail, children }: PanelHeaderProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: { flex: 1, overflow: "hidden", borderRadius: radius.panel, backgroundColor: colors.panel },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    overflow: "hidden",
+    borderRadius: radius.panel,
+    backgroundColor: colors.panel,
+  },
   header: {
     flexDirection: "row",
     alignItems: "center",

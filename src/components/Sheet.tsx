@@ -16,8 +16,8 @@ interface SheetProps {
   onClose: () => void;
   /** With unsaved typing in it, the sheet asks before it closes. */
   unsaved?: boolean;
-  /** A large sheet of fixed size whose content scrolls by itself. */
-  roomy?: boolean;
+  /** A sheet of fixed size whose content scrolls by itself: wide on a tablet, unless only "tall". */
+  roomy?: boolean | "tall";
   /** Stays in reach under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,7 +30,7 @@ interface SheetProps {
 export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTablet } = useFormFactor();
+  const { isTablet, isLandscape } = useFormFactor();
   const { bottom } = useSafeAreaInsets();
   const [isAsking, setAsking] = useState(false);
   const close = () => (unsaved ? setAsking(true) : onClose());
@@ -38,7 +38,12 @@ export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, childr
   return (
     <Overlay label={title} atBottom={!isTablet} onDismiss={close}>
       <View
-        style={[styles.sheet, roomy && styles.roomy, !isTablet && [styles.docked, { paddingBottom: bottom }]]}
+        style={[
+          styles.sheet,
+          roomy && styles.tall,
+          roomy === true && isLandscape && styles.wide,
+          !isTablet && [styles.docked, { paddingBottom: bottom }],
+        ]}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -94,7 +99,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.hero,
     backgroundColor: colors.page,
   },
-  roomy: { flexBasis: 700, maxWidth: 1000 },
+  tall: { flexBasis: 700 },
+  wide: { flexBasis: 496, maxWidth: 1000 },
   docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: {
     flexDirection: "row",

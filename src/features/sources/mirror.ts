@@ -1,0 +1,159 @@
+import pMap from "p-map";
+import { createStore } from "zustand/vanilla";
+import { createRereader, ignoreObsFailure, type ObsLink } from "../obs";
+import type { Scenes } from "../scenes";
+import { readItems } from "./reads";
+import {
+  addressOf,
+  inObsTerms,
+  keyOf,
+  reduceSources,
+  type Address,
+  type Containers,
+  type SourcesChange,
+} from "./state";
+import { groupsOf, routesFrom, usesOf } from "./tree";
+
+/** Ungrouping in OBS sends no event. */
+const SILENT_CHANGES_MS = 20_000;
+const BACKGROUND_READS = 2;
+
+/** Keeps every scene's items equal to OBS's, so that the list is there the moment a scene is. */
+export function mirrorSources(obs: ObsLink, scenes: Scenes) {
+  const store = createStore<Containers>(() => new Map());
+  /** True while all is read and nothing is under way: only then is a missing item really gone. */
+  const settled = createStore(() => false);
+  const dispatch = (change: SourcesChange) => store.setState((state) => reduceSources(state, change), true);
+  /** OBS goes on listing a removed input until its scene is next rendered. */
+  const removedInputs = new Set<string>();
+  const reading = new Set<string>();
+  let sweeps = 0;
+
+  const sceneNames = () => scenes.store.getState().scenes.map(({ name }) => name);
+  const isGroup = (name: string) => !sceneNames().includes(name);
+
+  const rereadItems = createRereader(
+    (container: string) => {
+      reading.add(container);
+      return readItems(obs, container, isGroup(container)).finally(() => reading.delete(container));
+    },
+    (items, container) =>
+      items &&
+      dispatch({ type: "listed", container, items: items.filter(({ name }) => !removedInputs.has(name)) }),
+  );
+
+  /** A move into a group is announced for its scene alone, so a scene is always read with its groups. */
+  async function sweep(containers: string[]) {
+    sweeps++;
+    settled.setState(false);
+    try {
+      await pMap(
+        new Set(containers),
+        async (container) => {
+          await rereadItems(container);
+          await Promise.all(groupsOf(store.getState(), container).map(rereadItems));
+        },
+        { concurrency: BACKGROUND_READS },
+      );
+    } finally {
+      sweeps--;
+    }
+    if (sweeps > 0) return;
+    const names = sceneNames();
+    dispatch({
+      type: "kept",
+      containers: new Set(names.flatMap((name) => [name, ...groupsOf(store.getState(), name)])),
+    });
+    settled.setState(names.every((name) => store.getState().has(name)));
+  }
+
+  const sweepSoon = (containers: string[]) => void sweep(containers).catch(ignoreObsFailure);
+  const holdersOf = (source: string) => usesOf(store.getState(), source).map(({ container }) => container);
+
+  function onStage() {
+    const { program, preview } = scenes.store.getState();
+    return [program, preview].flatMap((scene) =>
+      scene === null ? [] : [...routesFrom(store.getState(), scene).keys()],
+    );
+  }
+
+  obs.onLoad(async () => {
+    removedInputs.clear();
+    await scenes.whenLoaded();
+    const first = onStage();
+    const firstRead = sweep(first);
+    sweepSoon(sceneNames().filter((name) => !first.includes(name)));
+    await firstRead;
+  });
+  obs.poll(SILENT_CHANGES_MS, () => sweep(onStage()));
+
+  scenes.store.subscribe((state, before) => {
+    if (state.home !== before.home) {
+      settled.setState(false);
+      dispatch({ type: "kept", containers: new Set() });
+    } else if (state.scenes !== before.scenes) {
+      const known = new Map(before.scenes.map(({ name, uuid }) => [name, uuid]));
+      sweepSoon(
+        state.scenes
+          .filter(({ name, uuid }) => !known.has(name) || known.get(name) !== uuid)
+          .map(({ name }) => name),
+      );
+    }
+  });
+
+  /** A scene on another canvas can have the name of one of ours. */
+  function isOurs({ sceneName, sceneUuid }: { sceneName: string; sceneUuid?: string }) {
+    const known =
+      scenes.store.getState().scenes.find(({ name }) => name === sceneName) ??
+      usesOf(store.getState(), sceneName)[0];
+    return known !== undefined && known.uuid === sceneUuid;
+  }
+
+  const rereadShown = createRereader(
+    (key: string) => obs.request("GetSceneItemEnabled", inObsTerms(addressOf(key))),
+    ({ sceneItemEnabled }, key) =>
+      dispatch({ type: "shown", address: addressOf(key), isShown: sceneItemEnabled }),
+  );
+
+  /** Takes a reply's or an event's word at once, and reads back, since they overtake each other. */
+  function noteShown(address: Address, isShown: boolean) {
+    dispatch({ type: "shown", address, isShown });
+    void rereadShown(keyOf(address)).catch(ignoreObsFailure);
+    if (reading.has(address.container)) sweepSoon([address.container]);
+  }
+
+  function rename(from: string, to: string) {
+    dispatch({ type: "renamed", from, to });
+    removedInputs.delete(to);
+    sweepSoon([...holdersOf(to), ...reading]);
+  }
+
+  obs.on(
+    "SceneItemEnableStateChanged",
+    (event) =>
+      isOurs(event) &&
+      noteShown({ container: event.sceneName, id: event.sceneItemId }, event.sceneItemEnabled),
+  );
+  for (const type of [
+    "SceneItemCreated",
+    "SceneItemRemoved",
+    "SceneItemListReindexed",
+    "SceneCreated",
+  ] as const) {
+    obs.on(type, (event) => isOurs(event) && sweepSoon([event.sceneName]));
+  }
+  obs.on("InputNameChanged", ({ oldInputName, inputName }) => rename(oldInputName, inputName));
+  obs.on("SceneNameChanged", ({ oldSceneName, sceneName, sceneUuid }) => {
+    if ([oldSceneName, sceneName].some((name) => isOurs({ sceneName: name, sceneUuid })))
+      rename(oldSceneName, sceneName);
+  });
+  obs.on("InputCreated", ({ inputName }) => removedInputs.delete(inputName) && sweepSoon(sceneNames()));
+  obs.on("InputRemoved", ({ inputName }) => {
+    removedInputs.add(inputName);
+    sweepSoon(holdersOf(inputName));
+  });
+
+  return { store, settled, noteShown };
+}
+
+export type SourcesMirror = ReturnType<typeof mirrorSources>;

@@ -1,0 +1,52 @@
+import type { Core } from "../../../shared/core";
+import type { ObsLink } from "../../obs";
+import type { Scenes } from "../../scenes";
+import type { SourcesMirror } from "../mirror";
+import { itemAt, keyOf, type Address } from "../state";
+import { describePin, findPinned, pinSchema, renamePin, type Pin } from "./pin";
+
+/** Only the user deletes a pin: a quitting OBS reports every source as removed. */
+export async function createPins({ newId }: Core, obs: ObsLink, scenes: Scenes, mirror: SourcesMirror) {
+  const { store, update } = await scenes.openList({
+    key: "pins",
+    entry: pinSchema,
+    sceneOf: (pin) => pin.scene,
+  });
+  const collection = () => ({ scenes: scenes.store.getState().scenes, containers: mirror.store.getState() });
+
+  function upToDate(pin: Pin) {
+    const item = findPinned(collection(), pin);
+    return { ...pin, ...(item && describePin(collection(), item, pin.scene)) };
+  }
+
+  const isAt = (address: Address) => (pin: Pin) => {
+    const item = findPinned(collection(), pin);
+    return item !== undefined && keyOf(item) === keyOf(address);
+  };
+
+  const rename = (from: string, to: string) => update((pins) => pins.map((pin) => renamePin(pin, from, to)));
+  obs.on("InputNameChanged", ({ oldInputName, inputName }) => rename(oldInputName, inputName));
+  obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) => rename(oldSceneName, sceneName));
+  mirror.settled.subscribe((isSettled) => isSettled && update((pins) => pins.map(upToDate)));
+
+  return {
+    store,
+    pin(address: Address) {
+      const item = itemAt(mirror.store.getState(), address);
+      const description = item && describePin(collection(), { ...item, container: address.container });
+      if (description)
+        update((pins) => (pins.some(isAt(address)) ? pins : [...pins, { id: newId(), ...description }]));
+    },
+    unpin: (id: string) => update((pins) => pins.filter((pin) => pin.id !== id)),
+    /** Puts a pin where another is. A scene's list shows only some, so places there mean nothing here. */
+    move(id: string, targetId: string) {
+      update((pins) => {
+        const place = pins.findIndex((pin) => pin.id === targetId);
+        const others = pins.filter((pin) => pin.id !== id);
+        return place < 0
+          ? pins
+          : [...others.slice(0, place), ...pins.filter((pin) => pin.id === id), ...others.slice(place)];
+      });
+    },
+  };
+}

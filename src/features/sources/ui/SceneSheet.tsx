@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../../app/theme";
+import { Button } from "../../../components/Button";
+import { Panel } from "../../../components/Panel";
+import { Sheet } from "../../../components/Sheet";
+import { useFormFactor } from "../../../shared/formFactor";
+import { useObsReady } from "../../obs";
+import { Monitor, useScenes, useScenesState } from "../../scenes";
+import { SourceList } from "./SourceList";
+import { StageMonitor } from "./StageMonitor";
+
+/** A scene opened without airing it: a large picture and its sources, to prepare it. */
+export function SceneSheet({ scene, onClose }: { scene: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { pick } = useScenes();
+  const { isLandscape } = useFormFactor();
+  const studioMode = useScenesState((state) => state.studioMode);
+  const isOnProgram = useScenesState((state) => state.program === scene);
+  const pictureStyle = isLandscape ? styles.fill : styles.wide;
+
+  return (
+    <Sheet
+      roomy
+      title={scene}
+      subtitle={t(isOnProgram ? "scenes.sheet.onProgram" : "scenes.sheet.offAir")}
+      onClose={onClose}
+    >
+      <View style={[styles.content, isLandscape && styles.sideBySide]}>
+        <View style={[styles.stage, isLandscape && styles.larger]}>
+          {isOnProgram ? (
+            <StageMonitor side="program" testID="scene-picture" style={pictureStyle} />
+          ) : (
+            <Monitor source={scene} testID="scene-picture" style={pictureStyle} />
+          )}
+          <Button
+            label={t(studioMode ? "scenes.sheet.preview" : "scenes.sheet.air")}
+            disabled={!useObsReady() || (isOnProgram && !studioMode)}
+            onPress={() => {
+              void pick(scene);
+              onClose();
+            }}
+          />
+        </View>
+        <Panel style={styles.list}>
+          <SourceList scene={scene} side={isOnProgram ? "program" : "preview"} />
+        </Panel>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: space.md, padding: space.md },
+  sideBySide: { flexDirection: "row" },
+  stage: { gap: space.md },
+  larger: { flex: 1.9 },
+  fill: { flex: 1 },
+  wide: { aspectRatio: 16 / 9 },
+  list: { minWidth: 290, paddingTop: 10 },
+});

@@ -1,0 +1,101 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "../../../components/Button";
+import { Group } from "../../../components/Group";
+import { Notice } from "../../../components/Notice";
+import { Row } from "../../../components/Row";
+import { Sheet } from "../../../components/Sheet";
+import { useObsReady } from "../../obs";
+import { Monitor, useSceneNames } from "../../scenes";
+import { useSideView, useSources } from "../hooks";
+import { keyOf } from "../state";
+import { usesOf, withAncestors } from "../tree";
+import { Eye } from "./Eye";
+import { FilterGroup } from "./FilterGroup";
+import { useReairConsent } from "./useReairConsent";
+
+/** One source across the whole collection: its picture, its filters and every place that uses it. */
+export function SourceSheet({ source, onClose }: { source: string; onClose: () => void }) {
+  const { t } = useTranslation();
+  const sources = useSources();
+  const { containers } = useSideView("program");
+  const { all: scenes } = useSceneNames();
+  const { change, question } = useReairConsent();
+  const isReady = useObsReady();
+  const undoable = useStore(sources.undoable).get(source);
+  const uses = usesOf(containers, source);
+  const isHiddenEverywhere = uses.every(({ isShown }) => !isShown);
+  const onProgram = { name: source, side: "program" } as const;
+
+  if (uses.length === 0) {
+    return (
+      <Sheet title={source} onClose={onClose}>
+        <Notice tone="warning" title={t("sources.unused")} detail={t("sources.unusedDetail")} />
+      </Sheet>
+    );
+  }
+
+  const footer =
+    undoable && isHiddenEverywhere ? (
+      <Button
+        icon="arrow-undo"
+        label={t("sources.undoHide", { count: undoable.length })}
+        disabled={!isReady}
+        onPress={() =>
+          change({
+            ...onProgram,
+            isShown: true,
+            addresses: undoable,
+            make: () => sources.undoHideEverywhere(source),
+          })
+        }
+      />
+    ) : (
+      <Button
+        kind="secondary"
+        icon="eye-off-outline"
+        label={t("sources.hideEverywhere")}
+        disabled={!isReady || isHiddenEverywhere}
+        onPress={() =>
+          change({
+            ...onProgram,
+            isShown: false,
+            addresses: sources.shownUses(source),
+            make: () => sources.hideEverywhere(source),
+          })
+        }
+      />
+    );
+
+  return (
+    <Sheet title={source} onClose={onClose} footer={footer}>
+      <Monitor source={source} testID="source-picture" style={styles.picture} />
+      <Group title={t("sources.usedIn")}>
+        {uses.map((use) => {
+          const holders = withAncestors(containers, use.container);
+          const outer = scenes.filter((scene) => scene !== use.container && holders.has(scene));
+          return (
+            <Row
+              key={keyOf(use)}
+              icon={scenes.includes(use.container) ? "image" : "folder"}
+              title={use.container}
+              detail={outer.length > 0 ? t("sources.place", { place: outer.join(", ") }) : undefined}
+              trailing={
+                <Eye
+                  label={t("sources.showIn", { name: source, place: use.container })}
+                  isShown={use.isShown}
+                  onPress={() => change({ ...onProgram, isShown: !use.isShown, addresses: [use] })}
+                />
+              }
+            />
+          );
+        })}
+      </Group>
+      <FilterGroup sourceName={source} />
+      {question}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { height: 200 } });

@@ -1,0 +1,69 @@
+import { memo, useDeferredValue, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../../app/theme";
+import { IconButton } from "../../../components/Button";
+import { PanelHeader } from "../../../components/Panel";
+import { Placeholder } from "../../../components/Placeholder";
+import { Segmented } from "../../../components/Segmented";
+import { useScenesState, type Side } from "../../scenes";
+import { PinsSheet } from "./PinsSheet";
+import { SourceList } from "./SourceList";
+
+const SIDES = [
+  { value: "preview", tone: "healthy" },
+  { value: "program", tone: "program" },
+] as const;
+
+const SteadyList = memo(SourceList);
+
+interface SourcesPanelProps {
+  /** Inside a scrolling page it shows the first rows only, and calls this for a scene's full list. */
+  onShowAll?: (scene: string) => void;
+}
+
+export function SourcesPanel({ onShowAll }: SourcesPanelProps) {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<Side>("preview");
+  const [hasPinsOpen, setPinsOpen] = useState(false);
+  const studioMode = useScenesState((state) => state.studioMode);
+  const currentSide = studioMode ? tab : "program";
+  // The tally and the program picture are drawn first, and the new list right after.
+  const side = useDeferredValue(currentSide);
+  const scene = useDeferredValue(useScenesState((state) => state[currentSide]));
+
+  return (
+    <>
+      <PanelHeader title={t("sources.title")} detail={scene}>
+        <IconButton
+          icon="star-half"
+          label={t("sources.allPins")}
+          onPress={() => setPinsOpen(true)}
+          style={styles.overEyes}
+        />
+      </PanelHeader>
+      {studioMode && (
+        <View style={styles.tabs}>
+          <Segmented
+            role="tab"
+            label={t("sources.title")}
+            options={SIDES.map((option) => ({ ...option, label: t(`sources.${option.value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      )}
+      {scene === null ? (
+        <Placeholder icon="layers-outline" title={t("scenes.noScene")} />
+      ) : (
+        <SteadyList scene={scene} side={side} onShowAll={onShowAll && (() => onShowAll(scene))} />
+      )}
+      {hasPinsOpen && <PinsSheet onClose={() => setPinsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overEyes: { marginRight: space.sm },
+  tabs: { paddingHorizontal: space.md, paddingBottom: space.xs },
+});

@@ -1,0 +1,48 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Confirmation } from "../../../components/Confirmation";
+import { useScenesState } from "../../scenes";
+import { useSources } from "../hooks";
+import type { Address } from "../state";
+import type { VisibilityWish } from "../visibility";
+
+interface Change extends VisibilityWish {
+  name: string;
+  addresses: Address[];
+  /** Makes the change, where that is more than showing or hiding the addresses. */
+  make?: () => unknown;
+}
+
+/** Makes a change at once or, where it would air other edits with it, after `question` is answered. */
+export function useReairConsent() {
+  const { t } = useTranslation();
+  const { needsConsent, setShown } = useSources();
+  const [asked, setAsked] = useState<Change | null>(null);
+  const scene = useScenesState((state) => asked && state.program);
+
+  const carryOut = useCallback(
+    ({ addresses, isShown, side, make }: Change) => (make ? make() : setShown(addresses, { isShown, side })),
+    [setShown],
+  );
+  const change = useCallback(
+    (wanted: Change) =>
+      void (needsConsent(wanted.addresses, wanted.side) ? setAsked(wanted) : carryOut(wanted)),
+    [needsConsent, carryOut],
+  );
+
+  const question = asked && (
+    <Confirmation
+      danger
+      title={t(asked.isShown ? "sources.reair.showTitle" : "sources.reair.hideTitle", { name: asked.name })}
+      detail={t("sources.reair.detail", { scene })}
+      confirmLabel={t(asked.isShown ? "sources.reair.show" : "sources.reair.hide")}
+      onCancel={() => setAsked(null)}
+      onConfirm={() => {
+        setAsked(null);
+        carryOut(asked);
+      }}
+    />
+  );
+
+  return { change, question };
+}
