@@ -7,10 +7,13 @@ import { createLights } from "../features/lights";
 import { createMixer } from "../features/mixer";
 import { createObsLink } from "../features/obs";
 import { createOutputs } from "../features/outputs";
+import { createPictures } from "../features/pictures";
 import { createPreferences } from "../features/preferences";
 import { startPush } from "../features/push";
 import { createRank } from "../features/rank";
+import { createScenes } from "../features/scenes";
 import { createSettings } from "../features/settings";
+import { createSources } from "../features/sources";
 import { createCore } from "../shared/core";
 import type { Services } from "./services";
 
@@ -29,6 +32,9 @@ export async function createFeatures(services: Services) {
   startPush({ ...base, account, settings });
 
   const obs = createObsLink(base);
+  const pictures = createPictures({ ...core, obs });
+  const scenes = await createScenes({ ...core, obs, pictures });
+  const sources = await createSources({ ...core, obs, scenes, pictures });
   const outputs = createOutputs({ ...core, obs });
   const health = createHealth({ ...core, obs, outputs });
   const mixer = await createMixer({ ...core, obs });
@@ -46,6 +52,9 @@ export async function createFeatures(services: Services) {
     companion,
     lights,
     obs,
+    pictures,
+    scenes,
+    sources,
     outputs,
     health,
     mixer,

@@ -1,57 +1,79 @@
-import { View } from "react-native";
-import { space, themedStyles } from "../app/theme";
-import { Page } from "../components/Page";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Panel } from "../components/Panel";
 import { ChatPanel } from "../features/chat";
-import { ConnectionTitle, LinkBanner, LinkRequired } from "../features/connections";
+import { ConnectionTitle } from "../features/connections";
 import { HealthStrip } from "../features/health";
 import { MixerPanel } from "../features/mixer";
 import { OutputButtons } from "../features/outputs";
+import { ScenesPanel, StudioModeSwitch, useScenesState } from "../features/scenes";
+import { SceneSheet, SourcesPanel } from "../features/sources";
+import { useFormFactor } from "../shared/formFactor";
+import { useSize } from "../shared/useSize";
 import { CardRow } from "./parts/CardRow";
+import { LivePage } from "./parts/LivePage";
+import { GAP, roomLayout } from "./parts/roomLayout";
+import { Stage } from "./parts/Stage";
 
-export function ControlRoomScreen() {
-  const styles = useStyles();
+const FULL_BAR_WIDTH = 1120;
+const FULL_OUTPUTS_WIDTH = 960;
+
+function Bar() {
+  const { width } = useWindowDimensions();
   return (
-    <Page fixed edges={["top", "left", "right"]}>
-      <LinkRequired>
-        <View style={styles.bar}>
-          <View style={{ width: 190 }}>
-            <ConnectionTitle />
-          </View>
-          <View style={{ flex: 1 }}>
-            <HealthStrip />
-          </View>
-          <View style={{ width: 140 }} />
-          <OutputButtons />
-        </View>
-        <View style={styles.room}>
-          <View style={styles.columns}>
-            <View style={{ flex: 1.8 }}>
-              <LinkBanner />
-            </View>
-            <Panel style={{ height: 220, alignSelf: "flex-end" }}>
-              <MixerPanel />
-            </Panel>
-            <Panel>
-              <ChatPanel />
-            </Panel>
-          </View>
-          <CardRow wraps={false} />
-        </View>
-      </LinkRequired>
-    </Page>
+    <>
+      <View style={styles.title}>
+        <ConnectionTitle />
+      </View>
+      <View style={styles.fill}>
+        <HealthStrip />
+      </View>
+      <StudioModeSwitch compact={width < FULL_BAR_WIDTH} />
+      <OutputButtons compact={width < FULL_OUTPUTS_WIDTH} />
+    </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  bar: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    height: 62,
-    paddingHorizontal: space.lg,
-    backgroundColor: colors.panel,
-  },
-  room: { flex: 1, gap: space.md, padding: space.md },
-  columns: { flex: 1, flexDirection: "row", gap: space.md },
-}));
+export function ControlRoomScreen() {
+  const { isLandscape } = useFormFactor();
+  const [size, onLayout] = useSize();
+  const [openScene, setOpenScene] = useState<string | null>(null);
+  const aspect = useScenesState((state) => state.aspect);
+  const studioMode = useScenesState((state) => state.studioMode);
+  const layout = roomLayout(size, isLandscape, aspect, studioMode);
+
+  return (
+    <LivePage bar={<Bar />}>
+      <View style={styles.room}>
+        <View onLayout={onLayout} style={styles.fill}>
+          {size.width > 0 && (
+            <>
+              <Stage style={[styles.placed, layout.stage]} />
+              <Panel testID="scenes-panel" style={[styles.placed, layout.scenes]}>
+                <ScenesPanel onOpen={setOpenScene} />
+              </Panel>
+              <Panel testID="sources-panel" style={[styles.placed, layout.sources]}>
+                <SourcesPanel />
+              </Panel>
+              <Panel style={[styles.placed, layout.mixer]}>
+                <MixerPanel />
+              </Panel>
+              <Panel style={[styles.placed, layout.chat]}>
+                <ChatPanel />
+              </Panel>
+            </>
+          )}
+        </View>
+        <CardRow wraps={!isLandscape} />
+      </View>
+      {openScene !== null && <SceneSheet scene={openScene} onClose={() => setOpenScene(null)} />}
+    </LivePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { width: "17%" },
+  fill: { flex: 1 },
+  room: { flex: 1, gap: GAP, padding: GAP },
+  placed: { position: "absolute" },
+});

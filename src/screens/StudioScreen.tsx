@@ -1,23 +1,74 @@
-import { Page } from "../components/Page";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { space } from "../app/theme";
 import { Panel } from "../components/Panel";
-import { ConnectionTitle, LinkBanner, LinkRequired } from "../features/connections";
-import { HealthLine } from "../features/health";
+import { ConnectionTitle } from "../features/connections";
+import { HealthLine, HealthStrip } from "../features/health";
 import { MixerPanel } from "../features/mixer";
-import { OutputButtons } from "../features/outputs";
+import { ScenesPanel, StudioModeSwitch, useScenesState } from "../features/scenes";
+import { SceneSheet, SourcesPanel } from "../features/sources";
+import { useFormFactor } from "../shared/formFactor";
 import { CardRow } from "./parts/CardRow";
+import { LivePage } from "./parts/LivePage";
+import { Stage } from "./parts/Stage";
 
-export function StudioScreen() {
+function Bar() {
   return (
-    <Page edges={["top", "left", "right"]}>
-      <LinkRequired>
+    <>
+      <View style={styles.fill}>
         <ConnectionTitle detail={<HealthLine />} />
-        <LinkBanner />
-        <OutputButtons compact />
-        <Panel style={{ flexGrow: 0, flexBasis: 260 }}>
-          <MixerPanel />
-        </Panel>
-        <CardRow wraps />
-      </LinkRequired>
-    </Page>
+      </View>
+      <StudioModeSwitch compact />
+    </>
   );
 }
+
+/** The control room's panels on a phone. The program picture stays in view while they scroll. */
+export function StudioScreen() {
+  const { isLandscape } = useFormFactor();
+  const [openScene, setOpenScene] = useState<string | null>(null);
+  const studioMode = useScenesState((state) => state.studioMode);
+  return (
+    <LivePage bar={<Bar />}>
+      <View style={[styles.fill, isLandscape && styles.sideBySide]}>
+        <View style={isLandscape ? styles.stageBeside : styles.stageAbove}>
+          <Stage narrow style={[styles.stage, studioMode && styles.studioStage]} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.panels, isLandscape && styles.panelsBeside]}
+        >
+          <Panel testID="scenes-panel" style={styles.ownHeight}>
+            <ScenesPanel inline onOpen={setOpenScene} />
+          </Panel>
+          <Panel testID="sources-panel" style={styles.ownHeight}>
+            <SourcesPanel onShowAll={setOpenScene} />
+          </Panel>
+          <Panel style={[styles.ownHeight, styles.mixer]}>
+            <MixerPanel />
+          </Panel>
+          <Panel style={[styles.ownHeight, styles.health]}>
+            <HealthStrip />
+          </Panel>
+          <CardRow wraps />
+        </ScrollView>
+      </View>
+      {openScene !== null && <SceneSheet scene={openScene} onClose={() => setOpenScene(null)} />}
+    </LivePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: "row" },
+  stageAbove: { padding: space.md },
+  stageBeside: { flex: 1, justifyContent: "center", padding: space.md, paddingRight: 0 },
+  stage: { width: "100%", maxHeight: 260, aspectRatio: 16 / 9 },
+  studioStage: { aspectRatio: 2.25 },
+  panels: { gap: space.md, padding: space.md, paddingTop: 0 },
+  panelsBeside: { paddingTop: space.md },
+  ownHeight: { flexGrow: 0, flexShrink: 0, flexBasis: "auto" },
+  mixer: { height: 250 },
+  health: { paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -9,9 +9,12 @@ import { LightsContext } from "../../features/lights";
 import { MixerContext } from "../../features/mixer";
 import { ObsContext } from "../../features/obs";
 import { OutputsContext } from "../../features/outputs";
+import { PicturesContext } from "../../features/pictures";
 import { PreferencesContext } from "../../features/preferences";
 import { RankContext } from "../../features/rank";
+import { ScenesContext } from "../../features/scenes";
 import { SettingsContext } from "../../features/settings";
+import { SourcesContext } from "../../features/sources";
 import { CoreContext } from "../../shared/core";
 import type { Features } from "../features";
 
@@ -32,6 +35,9 @@ export function FeatureProviders({ features, children }: { features: Features; c
     provide(CompanionContext, features.companion),
     provide(LightsContext, features.lights),
     provide(ObsContext, features.obs),
+    provide(PicturesContext, features.pictures),
+    provide(ScenesContext, features.scenes),
+    provide(SourcesContext, features.sources),
     provide(OutputsContext, features.outputs),
     provide(HealthContext, features.health),
     provide(MixerContext, features.mixer),
