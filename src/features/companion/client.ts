@@ -33,10 +33,6 @@ export interface CompanionClient {
   post(path: string, body: object): Promise<unknown>;
 }
 
-export interface CompanionServices {
-  companionAt(address: LanAddress, secret?: string): CompanionClient;
-}
-
 export function lanCompanion(
   { host, port }: LanAddress,
   secret?: string,
@@ -80,5 +76,3 @@ export function lanCompanion(
     post,
   };
 }
-
-export const companionServices = (): CompanionServices => ({ companionAt: lanCompanion });

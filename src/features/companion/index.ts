@@ -1,9 +1,10 @@
-export { companionServices, type CompanionClient, type CompanionServices } from "./client";
+export type { CompanionClient } from "./client";
 export { createCompanion, type Companion } from "./companion";
+export { CompanionGroup } from "./CompanionGroup";
 export { CompanionFailure } from "./failure";
 export { CompanionContext, useCompanion, useCompanionHint } from "./hooks";
+export { LinksCard } from "./LinksCard";
+export { MusicCard } from "./MusicCard";
 export { keepPairing } from "./pairedPc";
+export { companionServices, type CompanionServices } from "./services";
 export { SoundBrowserButton } from "./SoundBrowserButton";
-export const MusicCard = () => null;
-export const LinksCard = () => null;
-export const CompanionGroup = () => null;

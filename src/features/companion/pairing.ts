@@ -2,9 +2,10 @@ import type { PairingRequest } from "@scenelamp/contract/companion";
 import type { Core } from "../../shared/core";
 import type { LanAddress } from "../../shared/lan/address";
 import { openRecord } from "../../shared/storedRecord";
-import type { CompanionClient, CompanionServices } from "./client";
+import type { CompanionClient } from "./client";
 import { dropPairing, keepPairing, PC_RECORD, SECRET_KEY, type Pc } from "./pairedPc";
 import type { PcLink } from "./pcLink";
+import type { CompanionServices } from "./services";
 
 export async function restorePairing(needs: Core & CompanionServices, link: PcLink) {
   const { companionAt, secrets } = needs;
@@ -23,6 +24,11 @@ export async function restorePairing(needs: Core & CompanionServices, link: PcLi
     const pc = { host, port, name };
     await keepPairing(needs, pc, secret);
     switchTo(pc, companionAt(pc, secret));
+    needs.toasts.show({
+      tone: "success",
+      topic: "companion",
+      text: (t) => t("companion.pairing.done", { name }),
+    });
   }
 
   async function unpair() {

@@ -56,6 +56,7 @@ export function createPcLink({ foreground, online, onDispose }: Core) {
       attach(store.getState().pc, null);
     } else {
       retries.schedule();
+      readings.setState({ latest: null });
       setStatus("unreachable");
     }
   }
@@ -63,8 +64,8 @@ export function createPcLink({ foreground, online, onDispose }: Core) {
   function attach(pc: Pc | null, next: CompanionClient | null) {
     rest();
     client = next;
-    store.setState({ pc, status: next ? "connecting" : "unpaired" });
     readings.setState({ latest: null });
+    store.setState({ pc, status: next ? "connecting" : "unpaired" });
     void refresh();
   }
 

@@ -1,0 +1,83 @@
+import { urlRule } from "@scenelamp/contract/input";
+import type { Settings } from "@scenelamp/contract/settings";
+import { getStringAsync } from "expo-clipboard";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { space } from "../../app/theme";
+import { Button, IconButton } from "../../components/Button";
+import { Field } from "../../components/Field";
+import { Group } from "../../components/Group";
+import { Row } from "../../components/Row";
+import { Sheet } from "../../components/Sheet";
+import { useInput } from "../../shared/useInput";
+import { CompanionNotice } from "./CompanionNotice";
+import { useCompanion, useCompanionHint } from "./hooks";
+import { NoShortcuts } from "./NoShortcuts";
+
+export function LinksSheet({ links, onClose }: { links: Settings["links"]; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { openLink } = useCompanion();
+  const disabled = useCompanionHint() !== null;
+  const address = useInput(urlRule, "");
+  const [isOpening, setOpening] = useState(false);
+  const [lastOpened, setLastOpened] = useState<string | null>(null);
+
+  async function openTyped() {
+    const checked = address.submit();
+    if (!checked.ok || isOpening) return;
+    setOpening(true);
+    if (await openLink(checked.value)) setLastOpened(checked.value);
+    setOpening(false);
+  }
+
+  async function paste() {
+    const text = await getStringAsync().catch(() => "");
+    if (text) address.setText(text);
+  }
+
+  return (
+    <Sheet
+      title={t("companion.links.title")}
+      unsaved={address.isChanged && address.value !== lastOpened}
+      onClose={onClose}
+    >
+      <CompanionNotice />
+      <View style={{ gap: space.sm }}>
+        <Field
+          label={t("companion.links.address")}
+          placeholder={t("companion.links.addressExample")}
+          inputMode="url"
+          enterKeyHint="go"
+          {...address.field}
+          onSubmitEditing={() => void openTyped()}
+          trailing={<IconButton icon="clipboard-outline" label={t("common.paste")} onPress={paste} />}
+        />
+        <Button
+          icon="open-outline"
+          label={t("companion.links.openTyped")}
+          disabled={disabled}
+          busy={isOpening}
+          onPress={openTyped}
+        />
+      </View>
+      <Group title={t("companion.links.saved")}>
+        {links.length === 0 && (
+          <NoShortcuts title={t("companion.links.none")} editor="Links" onLeave={onClose} />
+        )}
+        {links.map(({ id, title, url, favourite }) => (
+          <Row
+            key={id}
+            icon={favourite ? "star" : "link"}
+            iconColor={favourite ? "accent" : "quiet"}
+            title={title}
+            detail={new URL(url).host}
+            label={t("companion.links.open", { name: title })}
+            disabled={disabled}
+            onPress={() => openLink(url)}
+          />
+        ))}
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { useSize } from "../../shared/useSize";
+import { MusicSheet } from "./MusicSheet";
+import { ProgressLine } from "./TrackProgress";
+import { useNowPlaying } from "./useNowPlaying";
+
+/** Any narrower, and a second button would leave no room for the title. */
+const WIDTH_FOR_TWO_BUTTONS = 270;
+
+export function MusicCard() {
+  const { t } = useTranslation();
+  const { title, detail, staleness, hasPlayer, toggle, next } = useNowPlaying();
+  const [{ width }, onLayout] = useSize();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <View style={styles.frame} onLayout={onLayout}>
+      <Card
+        testID="music-card"
+        icon="musical-notes"
+        iconColor={hasPlayer ? "accent" : "quiet"}
+        title={title}
+        detail={staleness ?? detail}
+        label={`${t("companion.music.title")}: ${title}`}
+        onPress={() => setOpen(true)}
+        trailing={
+          <>
+            <IconButton color="ink" {...toggle} />
+            {hasPlayer && width >= WIDTH_FOR_TWO_BUTTONS && <IconButton color="ink" {...next} />}
+          </>
+        }
+      />
+      <ProgressLine />
+      {isOpen && <MusicSheet onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+});
