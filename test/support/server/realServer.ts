@@ -34,8 +34,8 @@ export async function startServer(overrides = {}) {
     config: { LOG_LEVEL: "debug", ...overrides.config },
   };
 
-  async function startInstance() {
-    const launch = { ...services, port: await getPort({ host: "127.0.0.1" }) };
+  async function startInstance(own = {}) {
+    const launch = { ...services, ...own, config: { ...services.config, ...own.config }, port: await getPort({ host: "127.0.0.1" }) };
     let running = await launchServer(launch);
     const instance = {
       ...visitor(running.url, mails),

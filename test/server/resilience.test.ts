@@ -1,0 +1,93 @@
+import { CLOSE_CODES } from "@scenelamp/contract/socket";
+import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
+import { inTransaction, openDatabase } from "../../server/src/database";
+import { withConnection } from "../../server/src/database/migrate";
+import { MAX_KEPT_DELETIONS } from "../../server/src/settings/save";
+import { MAX_SOCKETS_PER_ACCOUNT } from "../../server/src/sockets/hub";
+import { startServer } from "../support/server";
+import { administer } from "../support/server/database";
+import { deletion, newLink, settingsIn, times } from "../support/server/edits";
+import { signedIn } from "../support/server/people";
+
+let server, twin;
+beforeAll(async () => {
+  server = await startServer();
+  twin = await server.startTwin();
+});
+afterAll(() => server?.stop());
+
+const healthBecomes = (instance, status) =>
+  expect.poll(async () => (await instance.request("GET", "/health")).status, { timeout: 20_000 }).toBe(status);
+
+it("carries a change and a sign-out to sockets on another server", async () => {
+  const user = await signedIn(server);
+  const socket = await user.connect(twin);
+  await user.save(newLink("a"));
+  expect(await socket.next("settingsChanged")).toMatchObject({ revision: 1 });
+  await user.call("DELETE", "/account");
+  expect(await socket.closed).toBe(CLOSE_CODES.signedOut);
+});
+
+it("reports a lost database, and afterwards tells sockets what they missed", async () => {
+  const [user, leaver] = [await signedIn(server), await signedIn(server)];
+  await user.save(newLink("a"));
+  const [socket, leaverSocket] = [await user.connect(twin), await leaver.connect(twin)];
+  const allowConnections = (allowed) => administer(`alter database ${server.databaseName} allow_connections ${allowed}`);
+
+  // This connection stands for a third server, which keeps working while the other two are cut off.
+  await withConnection(server.databaseUrl, async (survivor) => {
+    await allowConnections(false);
+    await survivor.query(`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and application_name = 'scenelamp'`);
+    await healthBecomes(twin, 503);
+    await survivor.query("update settings_heads set revision = 2");
+    await survivor.query("delete from accounts where email = $1", [leaver.email]);
+  }).finally(() => allowConnections(true));
+
+  await socket.next("accountChanged");
+  expect(socket.frames).toContainEqual({ type: "settingsChanged", revision: 2 });
+  expect(await leaverSocket.closed).toBe(CLOSE_CODES.signedOut);
+  await healthBecomes(server, 200);
+  await user.save(newLink("b"));
+  expect(await socket.next("settingsChanged")).toMatchObject({ revision: 3 });
+});
+
+it("gets a connection back into the pool when it dies just before a transaction", async () => {
+  const db = openDatabase(server.databaseUrl);
+  onTestFinished(() => db.$client.end());
+  db.$client.once("acquire", (client) => void client.end());
+  await expect(inTransaction(db, async () => {})).rejects.toThrow();
+  expect(db.$client.totalCount).toBe(0);
+});
+
+it("asks sockets to come back when it shuts down, and keeps sign-ins and settings", async () => {
+  const user = await signedIn(twin);
+  await user.save(newLink("a"));
+  const socket = await user.connect();
+  await twin.pause();
+  expect(await socket.closed).toBe(CLOSE_CODES.restarting);
+  await twin.resume();
+  expect((await user.settings()).links).toHaveLength(1);
+});
+
+it("limits the sockets of an account", async () => {
+  const user = await signedIn(server);
+  await Promise.all(times(MAX_SOCKETS_PER_ACCOUNT, () => user.connect()));
+  await expect(user.connect()).rejects.toThrow(String(CLOSE_CODES.tooMany));
+});
+
+it("drops the oldest deletions past a limit, and starts a device that missed them afresh", async () => {
+  const user = await signedIn(server);
+  await user.save(newLink("kept"), newLink("gone"));
+  await user.save(deletion("links", "gone"));
+  await server.query(
+    "insert into settings_records select $1, 'links', n, true, '{}', 2 from generate_series(1, $2::int) n",
+    [(await user.me()).id, MAX_KEPT_DELETIONS],
+  );
+  await user.save(deletion("links", "latest"));
+
+  const { body } = await user.call("GET", "/settings?since=1");
+  expect(body).toMatchObject({ complete: true, records: [{}, {}] });
+  expect(settingsIn(body).links).toMatchObject([{ id: "kept" }]);
+  expect((await user.call("GET", "/settings?since=2")).body).toMatchObject({ complete: false });
+});
