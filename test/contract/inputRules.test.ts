@@ -1,5 +1,13 @@
 import {
-  channelRule, checkInput, codeRule, emailRule, messageRule, pathRule, playerIdRule, titleRule, urlRule,
+  channelRule,
+  checkInput,
+  codeRule,
+  emailRule,
+  messageRule,
+  pathRule,
+  playerIdRule,
+  titleRule,
+  urlRule,
 } from "@scenelamp/contract/input";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -13,7 +21,13 @@ const RULES = {
     },
     refuses: {
       required: [" "],
-      emailInvalid: ["sam", "sam@example", "a@example.com, b@example.com", "a@example.com\r\nBcc: b@example.com", "A <a@example.com>, B <b@example.com>"],
+      emailInvalid: [
+        "sam",
+        "sam@example",
+        "a@example.com, b@example.com",
+        "a@example.com\r\nBcc: b@example.com",
+        "A <a@example.com>, B <b@example.com>",
+      ],
       tooLong: [`${"a".repeat(250)}@example.com`],
     },
   },
@@ -44,15 +58,32 @@ const RULES = {
     },
     refuses: {
       required: [""],
-      urlNotWeb: ["javascript:alert(1)", "file:///C:/x", "steam://run/1", "C:\\Sounds\\a.mp3", "mailto:a@example.com"],
-      urlInvalid: ["build orders", "twitch", "https://", "sam@example.com", "/usr/bin/x", "java\nscript:alert(1)"],
+      urlNotWeb: [
+        "javascript:alert(1)",
+        "file:///C:/x",
+        "steam://run/1",
+        "C:\\Sounds\\a.mp3",
+        "mailto:a@example.com",
+      ],
+      urlInvalid: [
+        "build orders",
+        "twitch",
+        "https://",
+        "sam@example.com",
+        "/usr/bin/x",
+        "java\nscript:alert(1)",
+      ],
       tooLong: [`example.com/${"a".repeat(2000)}`, `example.com/${"ü".repeat(500)}`],
     },
   },
   path: {
     rule: pathRule,
     takes: {
-      "C:\\My Music\\it's.mp3": ['"C:\\My Music\\it\'s.mp3"', " “C:\\My Music\\it's.mp3” ", "\u202aC:\\My Music\\it's.mp3"],
+      "C:\\My Music\\it's.mp3": [
+        '"C:\\My Music\\it\'s.mp3"',
+        " “C:\\My Music\\it's.mp3” ",
+        "\u202aC:\\My Music\\it's.mp3",
+      ],
       "/home/sam/horn.wav": ["'/home/sam/horn.wav'"],
     },
     refuses: {
@@ -65,21 +96,35 @@ const RULES = {
     rule: channelRule,
     takes: {
       some_name: [
-        " Some_Name ", "@Some_Name", "#some_name", "twitch.tv/Some_Name", "https://m.twitch.tv/some_name/videos?x=1",
-        "https://www.twitch.tv/popout/some_name/chat", "dashboard.twitch.tv/u/some_name/home",
+        " Some_Name ",
+        "@Some_Name",
+        "#some_name",
+        "twitch.tv/Some_Name",
+        "https://m.twitch.tv/some_name/videos?x=1",
+        "https://www.twitch.tv/popout/some_name/chat",
+        "dashboard.twitch.tv/u/some_name/home",
         "https://player.twitch.tv/?channel=some_name",
       ],
       "": ["  "],
     },
     refuses: {
-      channelInvalid: ["two words", "a\r\nPRIVMSG", "nottwitch.tv/name", "twitch.tv", "twitch.tv/videos/1", "clips.twitch.tv/Slug"],
+      channelInvalid: [
+        "two words",
+        "a\r\nPRIVMSG",
+        "nottwitch.tv/name",
+        "twitch.tv",
+        "twitch.tv/videos/1",
+        "clips.twitch.tv/Slug",
+      ],
     },
   },
   "player ID": {
     rule: playerIdRule,
     takes: {
       1234567: [
-        " 1234567 ", "https://aoe4world.com/players/1234567-Some-Name", "aoe4world.com/players/1234567/games/9",
+        " 1234567 ",
+        "https://aoe4world.com/players/1234567-Some-Name",
+        "aoe4world.com/players/1234567/games/9",
         "https://www.ageofempires.com/stats/?profileId=1234567&game=age4",
       ],
     },
@@ -90,7 +135,8 @@ const RULES = {
   },
 };
 
-const pairs = (table) => Object.entries(table).flatMap(([result, texts]) => texts.map((text) => [text, result]));
+const pairs = (table) =>
+  Object.entries(table).flatMap(([result, texts]) => texts.map((text) => [text, result]));
 
 describe.each(Object.entries(RULES))("the rule for a %s", (_name, { rule, takes, refuses }) => {
   it("gives the same value for what people type and paste", () => {
@@ -106,7 +152,7 @@ describe.each(Object.entries(RULES))("the rule for a %s", (_name, { rule, takes,
   });
 
   it("lets the server take, unchanged, whatever a form has taken", () => {
-    const noise = fc.string({ unit: fc.constantFrom(...' \t\0\u200b\u202a"\'/#@:.aé🎺'), maxLength: 4 });
+    const noise = fc.string({ unit: fc.constantFrom(..." \t\0\u200b\u202a\"'/#@:.aé🎺"), maxLength: 4 });
     const typed = fc.tuple(noise, fc.constantFrom(...pairs(takes).flat(), "a"), noise);
     fc.assert(
       fc.property(typed, (parts) => {

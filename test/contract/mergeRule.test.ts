@@ -1,5 +1,14 @@
 import {
-  acceptEdits, applyEdits, EMPTY_DOCUMENT, mergeRecords, nextOrder, readSettings, recordSchema, recordsOf, reorder, winningStamp,
+  acceptEdits,
+  applyEdits,
+  EMPTY_DOCUMENT,
+  mergeRecords,
+  nextOrder,
+  readSettings,
+  recordSchema,
+  recordsOf,
+  reorder,
+  winningStamp,
 } from "@scenelamp/contract/settings";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -27,7 +36,10 @@ const anyEdits = fc.array(
 describe("the merge rule", () => {
   it("gives one result whatever the order of edits, and however often they arrive", () => {
     const shuffled = anyEdits.chain((edits) =>
-      fc.tuple(fc.constant(edits), fc.shuffledSubarray([...edits, ...edits], { minLength: edits.length * 2 })),
+      fc.tuple(
+        fc.constant(edits),
+        fc.shuffledSubarray([...edits, ...edits], { minLength: edits.length * 2 }),
+      ),
     );
     fc.assert(
       fc.property(shuffled, ([edits, again]) => {
@@ -60,7 +72,12 @@ describe("the merge rule", () => {
   });
 
   it("hides a deleted row's tiles on the device, before the server has heard", () => {
-    const edits = [newLink("a"), newTile("one", "link", "a"), newTile("two", "scene", "a"), deletion("links", "a")];
+    const edits = [
+      newLink("a"),
+      newTile("one", "link", "a"),
+      newTile("two", "scene", "a"),
+      deletion("links", "a"),
+    ];
     expect(readSettings(documentOf(edits)).tiles.map((tile) => tile.id)).toEqual(["two"]);
   });
 
@@ -98,7 +115,11 @@ describe("ordering", () => {
     fc.assert(fc.property(orders, fc.array(fc.tuple(fc.nat(4), fc.nat(4))), expectMoves), SEEDED);
   });
 
-  it("never runs out of room between two rows", () => expectMoves([1, 2, 3], times(200, () => [2, 1])));
+  it("never runs out of room between two rows", () =>
+    expectMoves(
+      [1, 2, 3],
+      times(200, () => [2, 1]),
+    ));
 
   it("changes only the moved row, and adds at the end", () => {
     const rows = times(3, (order) => ({ id: `row${order}`, order }));

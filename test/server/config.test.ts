@@ -15,7 +15,11 @@ it("takes the example file once it has a key, with safe defaults", () => {
 });
 
 it("cleans what operators type", () => {
-  const typed = { PUBLIC_URL: " https://Lamp.example.com/ ", TRUST_PROXY: "127.0.0.1, 192.0.2.0/24", PORT: "" };
+  const typed = {
+    PUBLIC_URL: " https://Lamp.example.com/ ",
+    TRUST_PROXY: "127.0.0.1, 192.0.2.0/24",
+    PORT: "",
+  };
   expect(readConfig(serverConfig, { ...filledIn, ...typed }).config).toMatchObject({
     PUBLIC_URL: "https://lamp.example.com",
     TRUST_PROXY: ["127.0.0.1", "192.0.2.0/24"],

@@ -17,7 +17,9 @@ beforeAll(async () => {
 afterAll(() => server?.stop());
 
 const healthBecomes = (instance, status) =>
-  expect.poll(async () => (await instance.request("GET", "/health")).status, { timeout: 20_000 }).toBe(status);
+  expect
+    .poll(async () => (await instance.request("GET", "/health")).status, { timeout: 20_000 })
+    .toBe(status);
 
 it("carries a change and a sign-out to sockets on another server", async () => {
   const user = await signedIn(server);
@@ -32,7 +34,8 @@ it("reports a lost database, and afterwards tells sockets what they missed", asy
   const [user, leaver] = [await signedIn(server), await signedIn(server)];
   await user.save(newLink("a"));
   const [socket, leaverSocket] = [await user.connect(twin), await leaver.connect(twin)];
-  const allowConnections = (allowed) => administer(`alter database ${server.databaseName} allow_connections ${allowed}`);
+  const allowConnections = (allowed) =>
+    administer(`alter database ${server.databaseName} allow_connections ${allowed}`);
 
   // This connection stands for a third server, which keeps working while the other two are cut off.
   await withConnection(server.databaseUrl, async (survivor) => {

@@ -9,7 +9,8 @@ let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server?.stop());
 
-const everythingStored = async () => (await server.query("select schema_to_xml('public', true, true, '') as xml"))[0].xml;
+const everythingStored = async () =>
+  (await server.query("select schema_to_xml('public', true, true, '') as xml"))[0].xml;
 
 it("stores and logs neither a token nor a code", async () => {
   const user = await signedIn(server);

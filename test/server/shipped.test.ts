@@ -22,7 +22,9 @@ it("migrates an empty database from two processes that start together, and syncs
 
 it("serves the website from its own folder, and opens no CORS", async () => {
   expect((await first.request("GET", "/")).body).toContain("Stand-in website");
-  const { body, headers } = await first.request("GET", "/health", { headers: { origin: "http://localhost:8081" } });
+  const { body, headers } = await first.request("GET", "/health", {
+    headers: { origin: "http://localhost:8081" },
+  });
   expect(body).toEqual({ status: "ok" });
   expect(headers.has("access-control-allow-origin")).toBe(false);
 });
@@ -35,7 +37,10 @@ it("activates a plan by the operator's command, and open devices hear of it", as
     installed.run(["plan", "nobody@example.com", "active"]),
   ]);
   expect(known).toMatchObject({ exitCode: 0, stdout: `The plan of ${user.email} is now: active` });
-  expect(unknown).toMatchObject({ exitCode: 1, stderr: expect.stringContaining("No account has the address") });
+  expect(unknown).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining("No account has the address"),
+  });
   await socket.next("accountChanged");
   expect(await user.me()).toMatchObject({ plan: "active" });
 });
@@ -47,7 +52,10 @@ it("names every missing setting and does not start", async () => {
 });
 
 it("says where it looked for PostgreSQL, without the password", async () => {
-  const url = Object.assign(new URL(installed.databaseUrl), { password: "hunter2", pathname: "no_such_database" });
+  const url = Object.assign(new URL(installed.databaseUrl), {
+    password: "hunter2",
+    pathname: "no_such_database",
+  });
   const { exitCode, stderr } = await installed.run(["migrate"], { DATABASE_URL: url.href });
   expect(exitCode).toBe(1);
   expect(stderr).toContain("Could not connect to PostgreSQL at");

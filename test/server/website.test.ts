@@ -26,7 +26,9 @@ describe("the website's cookie", () => {
     const PUBLIC_URL = "https://scenelamp.example.com";
     const answer = await signInAt(await server.startTwin({ config: { PUBLIC_URL } }), PUBLIC_URL);
     expect(answer).toMatchObject({ status: 204, body: "", cookie: expect.stringMatching(/^__Host-/) });
-    expect(answer.attributes).toEqual(expect.arrayContaining(["HttpOnly", "Secure", "SameSite=Strict", "Path=/"]));
+    expect(answer.attributes).toEqual(
+      expect.arrayContaining(["HttpOnly", "Secure", "SameSite=Strict", "Path=/"]),
+    );
   });
 
   it("reads, saves and listens from the website's own origin", async () => {
@@ -40,17 +42,19 @@ describe("the website's cookie", () => {
     expect(await socket.next("settingsChanged")).toMatchObject({ revision: 1 });
   });
 
-  it.each([{ origin: "https://example.org" }, { origin: "http://127.0.0.1:1" }, { origin: "null" }, { "sec-fetch-site": "same-site" }])(
-    "does nothing for a request with %j",
-    async (foreign) => {
-      const headers = { cookie, ...foreign };
-      expect(await server.request("GET", "/me", { headers })).toMatchObject(FOREIGN);
-      expect(await server.request("DELETE", "/account", { headers })).toMatchObject(FOREIGN);
-      const socket = await openSocket(server.url, headers);
-      socket.send({ type: "auth" });
-      expect(await socket.closed).toBe(4401);
-    },
-  );
+  it.each([
+    { origin: "https://example.org" },
+    { origin: "http://127.0.0.1:1" },
+    { origin: "null" },
+    { "sec-fetch-site": "same-site" },
+  ])("does nothing for a request with %j", async (foreign) => {
+    const headers = { cookie, ...foreign };
+    expect(await server.request("GET", "/me", { headers })).toMatchObject(FOREIGN);
+    expect(await server.request("DELETE", "/account", { headers })).toMatchObject(FOREIGN);
+    const socket = await openSocket(server.url, headers);
+    socket.send({ type: "auth" });
+    expect(await socket.closed).toBe(4401);
+  });
 
   it("changes nothing without an origin", async () => {
     expect(await server.request("DELETE", "/account", { headers: { cookie } })).toMatchObject(FOREIGN);
@@ -69,13 +73,18 @@ describe("the website's cookie", () => {
 });
 
 describe("the website's files", () => {
-  it.each(["/", "/account", "/deck/edit?from=example.com"])("give the page at %s, under a strict policy", async (path) => {
-    const { status, body, headers } = await server.request("GET", path, PAGE);
-    expect(status).toBe(200);
-    expect(body).toContain("Stand-in website");
-    expect(headers.get("cache-control")).toBe("no-cache");
-    expect(headers.get("content-security-policy")).toMatch(/default-src 'none';script-src 'self';.*frame-ancestors 'none'/);
-  });
+  it.each(["/", "/account", "/deck/edit?from=example.com"])(
+    "give the page at %s, under a strict policy",
+    async (path) => {
+      const { status, body, headers } = await server.request("GET", path, PAGE);
+      expect(status).toBe(200);
+      expect(body).toContain("Stand-in website");
+      expect(headers.get("cache-control")).toBe("no-cache");
+      expect(headers.get("content-security-policy")).toMatch(
+        /default-src 'none';script-src 'self';.*frame-ancestors 'none'/,
+      );
+    },
+  );
 
   it("are cached for good when their name has a hash, and the API's answers never", async () => {
     const caching = async (path) => (await server.request("GET", path)).headers.get("cache-control");

@@ -8,7 +8,7 @@ type Refuse = (problem: InputProblem) => never;
 // Explorer's and browsers' copy commands put invisible direction marks round the text.
 const PADDING = /[\s\u200b\u200e\u200f\u202a-\u202e]/;
 
-function trim(text: string) {
+export function trim(text: string) {
   let start = 0;
   let end = text.length;
   while (start < end && PADDING.test(text.charAt(start))) start++;

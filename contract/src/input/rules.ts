@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { codePoints, rule } from "./rule";
+import { codePoints, rule, trim } from "./rule";
 import { hasOtherScheme, isOnSite, parseWebAddress } from "./webAddress";
 
 /** In code points. */
@@ -9,7 +9,7 @@ export const CODE_LENGTH = 6;
 export const emailRule = rule((text, refuse) => {
   if (!text) return refuse("required");
   if (text.length > MAX_LENGTH.email) return refuse("tooLong");
-  const address = (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase();
+  const address = (/^[^<>@]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase();
   return z.regexes.html5Email.test(address) && /@.+\./.test(address) ? address : refuse("emailInvalid");
 });
 
@@ -21,7 +21,7 @@ export const codeRule = rule((text, refuse) => {
 
 const lineRule = (maxLength: number) =>
   rule((text, refuse) => {
-    const line = text.replace(/\p{Cc}+/gu, " ").trim();
+    const line = trim(text.replace(/\p{Cc}+/gu, " "));
     if (!line) return refuse("required");
     return codePoints(line) > maxLength ? refuse("tooLong") : line;
   });
@@ -39,7 +39,7 @@ export const urlRule = rule((text, refuse) => {
 });
 
 export const pathRule = rule((text, refuse) => {
-  const path = text.replace(/^["'“„‘](.*)["'”“’]$/, "$1").trim();
+  const path = trim(text.replace(/^["'“„‘](.*)["'”“’]$/, "$1"));
   if (!path) return refuse("required");
   if (codePoints(path) > MAX_LENGTH.path) return refuse("tooLong");
   if (/^[\\/]{2}/.test(path)) return refuse("pathOnNetwork");

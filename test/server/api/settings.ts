@@ -16,7 +16,12 @@ export function settingsCases(server) {
   it("come back cleaned by the input rules", async () => {
     const sceneNames = [" Café ☕ ", "Half an emoji \ud83c", "Nul \0", "'); drop table accounts; --"];
     const { body } = await user.save(
-      general({ twitchChannel: "@Some_Name", aoePlayerId: "aoe4world.com/players/42-x", columns: 4, sceneNames }),
+      general({
+        twitchChannel: "@Some_Name",
+        aoePlayerId: "aoe4world.com/players/42-x",
+        columns: 4,
+        sceneNames,
+      }),
       newLink("link", { url: "example.com/x" }),
       change("sounds", "sound", { title: " Horn ", pcFilePath: '"C:\\horn.mp3"', order: 1 }),
       change("quickMessages", "message", { text: "🎉".repeat(500), order: 1 }),
@@ -49,7 +54,10 @@ export function settingsCases(server) {
   it("lose nothing when saves arrive side by side", async () => {
     await user.save(newLink("shared"));
     const sets = [{ title: "New" }, { favourite: true }, { order: -1 }];
-    const edits = [...times(12, (index) => newLink(`link${index}`)), ...sets.map((set) => change("links", "shared", set, 2))];
+    const edits = [
+      ...times(12, (index) => newLink(`link${index}`)),
+      ...sets.map((set) => change("links", "shared", set, 2)),
+    ];
     await Promise.all(edits.map((edit) => user.save(edit)));
 
     const { links } = await user.settings();
@@ -79,7 +87,8 @@ export function settingsCases(server) {
   });
 
   it("give only what changed since a revision, and everything for one that never was", async () => {
-    const since = async (revision) => settingsAnswerSchema.parse((await user.call("GET", `/settings?since=${revision}`)).body);
+    const since = async (revision) =>
+      settingsAnswerSchema.parse((await user.call("GET", `/settings?since=${revision}`)).body);
     await user.save(newLink("a"), newLink("b"));
     const saved = await user.call("PUT", "/settings", { since: 1, edits: [deletion("links", "b")] });
     await user.save(newLink("a"));
@@ -113,7 +122,12 @@ export function settingsCases(server) {
     const sound = (order) => change("sounds", `sound${order}`, { ...longest, order });
     expect((await user.save(...times(MAX_LIST_LENGTH, sound))).body.refused).toEqual([]);
 
-    const edits = [sound(500), change("sounds", "sound1", { title: "Edited" }, 2), deletion("sounds", "sound0"), sound(501)];
+    const edits = [
+      sound(500),
+      change("sounds", "sound1", { title: "Edited" }, 2),
+      deletion("sounds", "sound0"),
+      sound(501),
+    ];
     const { body } = await user.call("PUT", "/settings", { since: 1, edits });
     expect(body.refused).toEqual([{ index: 0, code: "listFull" }]);
     expect(ids(body.records).sort()).toEqual(["sound0", "sound1", "sound501"]);
@@ -129,11 +143,17 @@ export function settingsCases(server) {
   it("refuse an oversized body by its stated length, before it is sent", async () => {
     const upload = request(`${server.url}/settings`, {
       method: "PUT",
-      headers: { authorization: `Bearer ${user.token}`, "content-type": "application/json", "content-length": 5e6 },
+      headers: {
+        authorization: `Bearer ${user.token}`,
+        "content-type": "application/json",
+        "content-length": 5e6,
+      },
     });
     upload.flushHeaders();
     const [response] = await once(upload, "response");
-    expect({ status: response.statusCode, body: await json(response) }).toMatchObject(refused(413, "tooLarge"));
+    expect({ status: response.statusCode, body: await json(response) }).toMatchObject(
+      refused(413, "tooLarge"),
+    );
     upload.destroy();
   });
 

@@ -8,7 +8,9 @@ export function signInCases(server) {
 
   it("mails a code that buys a token, whatever the case and spaces", async () => {
     const email = newAddress();
-    const asked = await server.request("POST", "/auth/register", { body: { email: ` ${email.toUpperCase()} ` } });
+    const asked = await server.request("POST", "/auth/register", {
+      body: { email: ` ${email.toUpperCase()} ` },
+    });
     expect(asked).toMatchObject({ status: 202, body: { expiresInSeconds: 600 } });
 
     const { body } = await login({ email: `${email}\n`, code: ` ${server.codeFor(email)}` });
@@ -42,7 +44,11 @@ export function signInCases(server) {
 
   it("makes a new code each time, and takes only the latest", async () => {
     const email = newAddress();
-    const codes = [await server.askForCode(email), await server.askForCode(email), await server.askForCode(email)];
+    const codes = [
+      await server.askForCode(email),
+      await server.askForCode(email),
+      await server.askForCode(email),
+    ];
     const earlier = codes.find((code) => code !== codes[2]);
     expect(await login({ email, code: earlier })).toMatchObject(refused(400, "codeWrong"));
     expect(await login({ email, code: codes[2] })).toMatchObject({ status: 200 });

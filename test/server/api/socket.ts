@@ -19,7 +19,8 @@ export function socketCases(server) {
   it("answers a ping sent right behind the token, and ignores frames that it does not know", async () => {
     const { token } = await signedIn(server);
     const socket = await openSocket(server.url);
-    for (const frame of [{ type: "auth", token }, { type: "fromNextYear" }, { type: "ping" }]) socket.send(frame);
+    for (const frame of [{ type: "auth", token }, { type: "fromNextYear" }, { type: "ping" }])
+      socket.send(frame);
     await socket.next("heartbeat");
     expect(socket.frames[0]).toEqual({ type: "ready" });
   });

@@ -35,7 +35,12 @@ export async function startServer(overrides = {}) {
   };
 
   async function startInstance(own = {}) {
-    const launch = { ...services, ...own, config: { ...services.config, ...own.config }, port: await getPort({ host: "127.0.0.1" }) };
+    const launch = {
+      ...services,
+      ...own,
+      config: { ...services.config, ...own.config },
+      port: await getPort({ host: "127.0.0.1" }),
+    };
     let running = await launchServer(launch);
     const instance = {
       ...visitor(running.url, mails),

@@ -45,7 +45,10 @@ export async function installServer() {
   async function serve() {
     const child = run([], {}, { buffer: { stdout: false } });
     const url = await new Promise((resolve, reject) => {
-      createInterface(child.stdout).on("line", (line) => line.includes("listening at") && resolve(line.match(/http:[^"]+/)[0]));
+      createInterface(child.stdout).on(
+        "line",
+        (line) => line.includes("listening at") && resolve(line.match(/http:[^"]+/)[0]),
+      );
       child.then(({ stderr }) => reject(new Error(stderr)));
     });
     return {
