@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import {
   applyEdits,
   EMPTY_DOCUMENT,
-  LIST_OF_TILE,
   mergeRecords,
   readSettings,
   recordsOf,
   type Change,
+  type Edit,
   type Refusal,
   type Settings,
   type SettingsAnswer,
@@ -24,15 +24,10 @@ export interface Deletion {
 export function createReplica(data: StoreApi<SyncData>, now: () => number, onEdit: () => void) {
   let confirmed = mergeRecords(EMPTY_DOCUMENT, data.getState().records);
 
-  const edited = () =>
-    applyEdits(
-      confirmed,
-      data.getState().queue.map(({ edit }) => edit),
-    );
-
   function shown() {
-    const hidden = data.getState().deleting.map((row) => ({ ...row, deleted: true, fields: {} }));
-    return readSettings(mergeRecords(edited(), hidden));
+    const { queue, deleting } = data.getState();
+    const hidden = deleting.map((row): Edit => ({ ...row, deleted: true, updatedAt: 0 }));
+    return readSettings(applyEdits(confirmed, [...queue.map(({ edit }) => edit), ...hidden]));
   }
 
   const settings = createStore(shown);
@@ -56,14 +51,7 @@ export function createReplica(data: StoreApi<SyncData>, now: () => number, onEdi
   const othersThan = (row: RowAddress) => data.getState().deleting.filter((other) => other !== row);
 
   function confirmDeletion(row: RowAddress) {
-    if (!data.getState().deleting.includes(row)) return;
-    const tiles = readSettings(edited())
-      .tiles.filter(({ kind, refId }) => LIST_OF_TILE[kind] === row.collection && refId === row.id)
-      .map(({ id }): RowAddress => ({ collection: "tiles", id }));
-    change(
-      [row, ...tiles].map((gone) => ({ ...gone, deleted: true })),
-      othersThan(row),
-    );
+    if (data.getState().deleting.includes(row)) change([{ ...row, deleted: true }], othersThan(row));
   }
 
   return {

@@ -1,8 +1,10 @@
 import type { SyncState } from "@scenelamp/contract/client";
 import type { Settings as Values } from "@scenelamp/contract/settings";
+import { openBrowserAsync } from "expo-web-browser";
 import { useStore } from "zustand";
 import { featureContext } from "../../shared/featureContext";
-import { useAccountState } from "../account";
+import { useAccount, useAccountState } from "../account";
+import { shortAddress } from "./names";
 import type { Settings } from "./settings";
 
 export const [SettingsContext, useSettings] = featureContext<Settings>("settings");
@@ -19,4 +21,9 @@ export function useSyncState<Slice>(select: (state: SyncState) => Slice): Slice 
 export function useReadOnly() {
   const hasExpired = useAccountState(({ profile }) => profile?.plan === "expired");
   return useSyncState(({ phase }) => phase === "readOnly") || hasExpired;
+}
+
+export function useWebsite() {
+  const { websiteUrl } = useAccount();
+  return websiteUrl ? { address: shortAddress(websiteUrl), open: () => openBrowserAsync(websiteUrl) } : null;
 }

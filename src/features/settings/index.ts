@@ -1,4 +1,8 @@
 export { FieldSheet } from "./FieldSheet";
-export { SettingsContext, useReadOnly, useSettings, useSettingsValue } from "./hooks";
+export { SettingsContext, useReadOnly, useSettings, useSettingsValue, useSyncState } from "./hooks";
+export { LinkList } from "./LinkList";
+export { ListsGroup } from "./ListsGroup";
+export { QuickMessageList } from "./QuickMessageList";
 export { createSettings, SETTINGS_RECORD, type Settings } from "./settings";
-export const ListsGroup = () => null;
+export { SoundList } from "./SoundList";
+export { SyncGroup } from "./SyncGroup";

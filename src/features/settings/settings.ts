@@ -2,8 +2,9 @@ import { createSync, NO_SYNC_DATA, syncDataSchema, type Sync } from "@scenelamp/
 import type { Core } from "../../shared/core";
 import { openRecord } from "../../shared/storedRecord";
 import type { Account, AccountState } from "../account";
+import { createRowActions, type RowActions } from "./rowActions";
 
-export type Settings = Pick<Sync, "store" | "state" | "edit" | "refresh" | "flush">;
+export type Settings = Pick<Sync, "store" | "state" | "edit" | "refresh" | "flush"> & RowActions;
 
 export const SETTINGS_RECORD = { key: "settings", version: 1, schema: syncDataSchema, initial: NO_SYNC_DATA };
 
@@ -31,5 +32,5 @@ export async function createSettings(needs: Core & { account: Account }): Promis
   onDispose(account.store.subscribe(follow));
   onDispose(sync.stop);
   follow(account.store.getState());
-  return sync;
+  return { ...sync, ...createRowActions(sync.edit, toasts) };
 }

@@ -36,7 +36,6 @@ export const settings: typeof english = {
     titleHint: "Ohne Titel gilt der Name der Website.",
     favourite: "Favorit",
     favouriteDetail: "Steht auf der Link-Karte vorn.",
-    favouriteAt: "Favorit · {{address}}",
   },
   sounds: {
     title: "Sounds",

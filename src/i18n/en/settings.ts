@@ -34,7 +34,6 @@ export const settings = {
     titleHint: "Leave it empty to use the site’s name.",
     favourite: "Favourite",
     favouriteDetail: "Comes first on the links card.",
-    favouriteAt: "Favourite · {{address}}",
   },
   sounds: {
     title: "Sounds",

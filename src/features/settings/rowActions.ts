@@ -1,0 +1,43 @@
+import type { RowValues, SettingsEditor } from "@scenelamp/contract/client";
+import { MAX_LIST_LENGTH, type ListName, type Row } from "@scenelamp/contract/settings";
+import type { Toasts } from "../../shared/toasts";
+import { shorten } from "./names";
+
+export interface RowActions {
+  /** Saves a form as a new row, or over the one that it was opened with. False if the list has no room. */
+  saveRow<List extends ListName>(list: List, opened: Row<List> | undefined, values: RowValues<List>): boolean;
+  /** Hides the row, and deletes it once the toast that offers to undo that has gone. */
+  deleteRow(list: ListName, id: string, name: string): void;
+}
+
+/** Another device may have changed the other fields while the form was open. */
+function changedSince<Values extends object>(opened: Record<string, unknown>, values: Values) {
+  const changed = Object.entries(values).filter(([name, value]) => value !== opened[name]);
+  return Object.fromEntries(changed) as Partial<Values>;
+}
+
+export function createRowActions(edit: SettingsEditor, toasts: Toasts): RowActions {
+  return {
+    saveRow(list, opened, values) {
+      if (opened && edit.update(list, opened.id, changedSince(opened, values))) return true;
+      // Also for a row that another device deleted meanwhile, so that the typing is not lost.
+      if (edit.add(list, values)) return true;
+      toasts.show({
+        tone: "error",
+        topic: "listFull",
+        text: (t) => t("settings.listFull", { max: MAX_LIST_LENGTH }),
+      });
+      return false;
+    },
+
+    deleteRow(list, id, name) {
+      const deletion = edit.remove(list, id);
+      toasts.show({
+        tone: "info",
+        text: (t) => t("settings.deleted", { name: shorten(name) }),
+        action: { label: (t) => t("common.undo"), run: deletion.undo },
+        onExpire: deletion.confirm,
+      });
+    },
+  };
+}
