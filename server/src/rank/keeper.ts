@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { RANK_REFRESH_MS, rankReadingSchema, type RankReport } from "@scenelamp/contract/rank";
 import { eq, lte } from "drizzle-orm";
-import type { NodePgDatabase } from "drizzle-orm/node-postgres";
 import { z } from "zod";
+import type { Basics } from "../context";
 import { withChanges } from "./changes";
 import { LOOKUP_TIMEOUT_MS, type RankSource } from "./source";
 import { ranks } from "./tables";
@@ -15,15 +15,13 @@ type RankRow = typeof ranks.$inferSelect;
 const storedSchema = z.object({ version: z.literal(1), reading: rankReadingSchema });
 const readingOf = (row: RankRow) => storedSchema.safeParse(row.last).data?.reading ?? null;
 
-interface KeeperNeeds {
-  db: NodePgDatabase;
-  source: RankSource;
-  now(): number;
-  onFailure(error: unknown): void;
+export async function forgetUnaskedRanks({ db, clock }: Basics) {
+  await db.delete(ranks).where(lte(ranks.askedAt, new Date(clock.now().getTime() - KEPT_UNASKED_MS)));
 }
 
 /** Keeps each player's last rank. All server processes together ask for it once in 10 minutes at most. */
-export function createRankKeeper({ db, source, now, onFailure }: KeeperNeeds) {
+export function createRankKeeper({ db, clock, log }: Basics, source: RankSource) {
+  const now = () => clock.now().getTime();
   const ageOf = (row: RankRow) => now() - row.askedAt.getTime();
 
   async function claimTurn(playerId: string) {
@@ -47,13 +45,12 @@ export function createRankKeeper({ db, source, now, onFailure }: KeeperNeeds) {
         const last = { version: 1, reading: { player, at: new Date(now()).toISOString() } };
         return { outcome: "answered" as const, last };
       },
-      (error: unknown) => {
-        onFailure(error);
+      (err: unknown) => {
+        log.warn({ err }, "The leaderboard gave no rank");
         return { outcome: "failed" as const };
       },
     );
     await db.update(ranks).set(result).where(eq(ranks.playerId, row.playerId));
-    await db.delete(ranks).where(lte(ranks.askedAt, new Date(now() - KEPT_UNASKED_MS)));
     return { ...row, ...result };
   }
 

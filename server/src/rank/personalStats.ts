@@ -67,5 +67,6 @@ export function readPersonalStats(body: unknown, playerId: string): ListedPlayer
       lastMatchAt: lastmatchdate > 0 ? new Date(lastmatchdate * 1000).toISOString() : null,
     };
   });
-  return { name: player.alias, standings };
+  // PostgreSQL stores neither a NUL nor half of an emoji.
+  return { name: player.alias.replace(/[\p{Cc}\p{Cs}]/gu, "").trim(), standings };
 }
