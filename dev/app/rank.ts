@@ -1,3 +1,2 @@
-import type { RankServices } from "../../src/features/rank";
-
-export const rankStandIns = (): RankServices => ({});
+// The sample ranks stand behind the real route, in dev/server/rank.ts, so the browser uses the real client.
+export { rankServices as rankStandIns } from "../../src/features/rank";

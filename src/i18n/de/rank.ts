@@ -1,3 +1,55 @@
 import type { rank as english } from "../en/rank";
 
-export const rank: typeof english = {};
+export const rank: typeof english = {
+  game: "Age of Empires IV",
+  open: "Rang: {{summary}}",
+  loading: "Rang wird geladen…",
+  position: "#{{position}}",
+  headline: "{{position}} · {{rating}} Elo",
+  record: "{{size}}v{{size}} · {{wins}} S · {{losses}} N",
+  asOf: "Stand {{time}}",
+  updated: "Stand {{time}}. Wird alle 10 Minuten aktualisiert.",
+  ladders: { ranked: "Rangliste {{size}}v{{size}}", quick: "Schnelles Spiel {{size}}v{{size}}" },
+  ofPlayers: "von {{players}}",
+  onLadder: "in der Rangliste",
+  unplaced: "Es fehlen noch Partien",
+  rating: "Elo",
+  wins: "Siege",
+  losses: "Verloren",
+  winRate: "Siegquote",
+  percent: "{{percent}} %",
+  streak: "Serie",
+  wonInARow: "{{games}} S",
+  lostInARow: "{{games}} N",
+  unranked: "Ohne Rang",
+  noGames: "Spiele eine Ranglistenpartie oder ein schnelles Spiel, dann erscheint hier dein Stand.",
+  unknown: "Profil nicht gefunden",
+  unknownDetail: "Prüfe deine Spieler-ID",
+  unknownAdvice: "Die Rangliste kennt niemanden mit dieser ID. Vergleiche sie mit deinem Profil.",
+  changeId: "Spieler-ID ändern",
+  signIn: "Anmelden",
+  field: {
+    title: "Spieler-ID",
+    none: "Zeige deinen Rang in der Regie",
+    chosen: "{{playerId}} · {{name}}",
+    label: "Spieler-ID oder Profil-Link",
+    hint: "Füge den Link zu deinem Profil auf aoe4world.com oder ageofempires.com ein. Ein leeres Feld blendet die Karte aus.",
+    lookingUp: "Profil wird gesucht…",
+    unchecked: "Die ID lässt sich gerade nicht prüfen, du kannst sie aber speichern.",
+  },
+  troubles: {
+    signedOut: { title: "Für den Rang anmelden", advice: "Der Scenelamp-Server holt ihn für dein Konto." },
+    notSetUp: {
+      title: "Rang ist nicht eingerichtet",
+      advice: "Wer deinen Scenelamp-Server betreibt, kann ihn mit der Rangliste verbinden.",
+    },
+    serverDown: {
+      title: "Der Server antwortet nicht",
+      advice: "Prüfe deine Internetverbindung. Scenelamp versucht es weiter.",
+    },
+    leaderboardDown: {
+      title: "Die Rangliste antwortet nicht",
+      advice: "Sie wird in spätestens 10 Minuten wieder gefragt.",
+    },
+  },
+};

@@ -45,10 +45,10 @@ export const lights = {
     choose: "{{name}} at {{host}}",
     unnamed: "Possibly a newer bridge",
     address: "Bridge address",
-    addressHint: "The Hue app shows it in the bridge's settings.",
+    addressHint: "The Hue app shows it in the bridge’s settings.",
     next: "Continue",
     addressProblems: {
-      empty: "Type the bridge's address, such as 192.168.1.30.",
+      empty: "Type the bridge’s address, such as 192.168.1.30.",
       host: "That is not an address. It looks like 192.168.1.30.",
       port: "The port after the colon must be between 1 and 65535.",
     },
@@ -89,7 +89,7 @@ export const lights = {
       advice: "Pair again, with a press of its button.",
     },
     keyNotSaved: {
-      title: "The bridge's key could not be saved",
+      title: "The bridge’s key could not be saved",
       advice: "Unlock this device, free some space and try again.",
     },
     buttonNotPressed: {
