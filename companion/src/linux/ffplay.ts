@@ -2,11 +2,13 @@ import { spawn, type ChildProcess } from "node:child_process";
 import type { SoundPlayer } from "../desktop";
 import { Refusal } from "../refusal";
 
-const OPTIONS = ["-nodisp", "-vn", "-autoexit", "-loglevel", "quiet", "-stats"];
+const OPTIONS = ["-nodisp", "-vn", "-autoexit", "-loglevel", "level+error", "-stats"];
 /** ffplay goes by content, so a playlist named like a sound could otherwise point it anywhere. */
 const AUDIO_ONLY = ["-protocol_whitelist", "file", "-format_whitelist", "mp3,wav,flac,ogg,mov,aac,asf,aiff"];
-/** ffplay exits with 0 whatever happens. Its status line shows this once audio is running. */
+/** Its status line shows this once audio runs, unless the sound is over before the first line. */
 const AUDIO_RUNNING = "M-A:";
+/** It exits with 0 even when it could not open the file. */
+const COMPLAINT = /\[(error|fatal)\]/;
 
 export function createFfplaySounds(): SoundPlayer {
   const players = new Set<ChildProcess>();
@@ -17,11 +19,15 @@ export function createFfplaySounds(): SoundPlayer {
         stdio: ["ignore", "ignore", "pipe"],
       });
       players.add(player);
-      player.stderr.on("data", (status: Buffer) => status.includes(AUDIO_RUNNING) && resolve());
+      let hasComplained = false;
+      player.stderr.setEncoding("utf8").on("data", (output: string) => {
+        hasComplained ||= COMPLAINT.test(output);
+        if (output.includes(AUDIO_RUNNING)) resolve();
+      });
       player.on("error", () => reject(new Refusal("noSoundPlayer")));
-      player.on("close", () => {
+      player.on("close", (code) => {
         players.delete(player);
-        if (player.killed) resolve();
+        if (player.killed || (code === 0 && !hasComplained)) resolve();
         else reject(new Refusal("unplayable"));
       });
     });
