@@ -1,9 +1,13 @@
 import { useWindowDimensions } from "react-native";
 
-const TABLET_MIN = { width: 700, height: 560 };
+/** The least that the control room needs: three columns in landscape, two in portrait. */
+const LANDSCAPE_TABLET = { width: 900, height: 600 };
+const PORTRAIT_TABLET = { width: 700, height: 860 };
 
 /** Goes by the window, so a narrow split view on a tablet gets the phone layout. */
 export function useFormFactor() {
   const { width, height } = useWindowDimensions();
-  return { isTablet: width >= TABLET_MIN.width && height >= TABLET_MIN.height, isLandscape: width > height };
+  const isLandscape = width > height;
+  const least = isLandscape ? LANDSCAPE_TABLET : PORTRAIT_TABLET;
+  return { isTablet: width >= least.width && height >= least.height, isLandscape };
 }

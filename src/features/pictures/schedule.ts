@@ -32,7 +32,7 @@ function mergeBySource(watches: Iterable<Watch>) {
   return [...merged.values()];
 }
 
-/** The screenshot to take next: monitors before thumbnails, then urgent before routine, then the longest due. */
+/** The screenshot to take next: the largest urgent one, else the one most overdue, else the one due next. */
 export function nextShot(
   watches: Iterable<Watch>,
   frames: ReadonlyMap<string, Frame>,
@@ -49,9 +49,8 @@ export function nextShot(
       dueAt: isUrgent || frame.askedAt > now ? now : frame.askedAt + watch.intervalMs,
     };
   });
-  const due = shots.filter((shot) => shot.dueAt <= now);
-  if (due.length === 0) return shots.sort((a, b) => a.dueAt - b.dueAt)[0];
-  return due.sort(
-    (a, b) => a.intervalMs - b.intervalMs || Number(b.isUrgent) - Number(a.isUrgent) || a.dueAt - b.dueAt,
-  )[0];
+  // A monitor's lateness weighs more, so on a slow OBS it leads and thumbnails still get their turn.
+  const lateness = ({ dueAt, intervalMs }: Shot) => (now - dueAt) / (dueAt <= now ? intervalMs ** 2 : 1);
+  const urgency = ({ isUrgent, width }: Shot) => (isUrgent ? width : 0);
+  return shots.sort((a, b) => urgency(b) - urgency(a) || lateness(b) - lateness(a))[0];
 }

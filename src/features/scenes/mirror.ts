@@ -71,11 +71,18 @@ export function mirrorScenes(obs: ObsLink) {
     starts++;
     setTransitioning(true);
   });
-  rereadOn(["CurrentProgramSceneChanged"], async () => {
+
+  async function noteEnd() {
     const startsAtEnd = starts;
     // In studio mode the end of a transition swaps the preview, which those who wait for it must see.
     await rereadStage();
     if (starts === startsAtEnd) setTransitioning(false);
+  }
+
+  rereadOn(["CurrentProgramSceneChanged"], noteEnd);
+  // Choosing another transition abandons a running one, whose end is then never announced.
+  obs.on("CurrentSceneTransitionChanged", ({ transitionName }) => {
+    if (transitionName !== store.getState().transition) void noteEnd().catch(ignoreObsFailure);
   });
   obs.store.subscribe(({ status }) => status !== "ready" && setTransitioning(false));
 

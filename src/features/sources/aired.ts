@@ -16,6 +16,8 @@ export interface Aired {
   isUntouched: boolean;
 }
 
+/** After a cut, the scene stays in preview for a frame or two before OBS swaps it out. */
+const SWAP_MS = 1000;
 const NOT_IN_STUDIO: Aired = { containers: new Map(), isUntouched: false };
 
 export function differ(
@@ -45,14 +47,14 @@ export function trackAired({ obs, scenes, containers, isOnItsWay }: AiredNeeds):
   const takeCopy = (isUntouched: boolean) =>
     store.setState({ containers: containers.getState(), isUntouched });
 
-  function checkTouched() {
-    const { program, preview, isTransitioning } = scenes.store.getState();
-    const aired = store.getState();
-    if (!aired.isUntouched || program === null) return;
-    const isEdited = differ(aired.containers.get(program), containers.getState().get(program), (item) =>
-      isOnItsWay(program, item),
-    );
-    if (isEdited || (preview === program && !isTransitioning)) store.setState({ isUntouched: false });
+  const markTouched = () => store.setState({ isUntouched: false });
+  let swapTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function checkEdits() {
+    const { program } = scenes.store.getState();
+    if (program === null) return;
+    const aired = store.getState().containers.get(program);
+    if (differ(aired, containers.getState().get(program), (item) => isOnItsWay(program, item))) markTouched();
   }
 
   obs.on("SceneTransitionStarted", () => {
@@ -60,13 +62,17 @@ export function trackAired({ obs, scenes, containers, isOnItsWay }: AiredNeeds):
     if (studioMode) takeCopy(isReairing ? preview !== program : store.getState().isUntouched);
   });
 
-  scenes.store.subscribe((state, before) => {
-    if (!state.studioMode) return store.setState(NOT_IN_STUDIO, true);
-    if (!before.studioMode || state.home !== before.home) takeCopy(false);
-    // A rename changes the list with it, and airs nothing.
-    else if (state.program !== before.program && state.scenes === before.scenes)
-      takeCopy(obs.store.getState().status === "ready");
-    checkTouched();
+  scenes.store.subscribe(({ studioMode, home, program, preview, isTransitioning }, before) => {
+    clearTimeout(swapTimer);
+    if (!studioMode) return store.setState(NOT_IN_STUDIO, true);
+    // A name that was in no list before is a rename, which airs nothing.
+    const hasSwitched = program !== before.program && before.scenes.some(({ name }) => name === program);
+    if (!before.studioMode || home !== before.home) takeCopy(false);
+    else if (hasSwitched) takeCopy(obs.store.getState().status === "ready");
+
+    if (preview !== program) return;
+    if (preview !== before.preview) markTouched();
+    else if (!isTransitioning) swapTimer = setTimeout(markTouched, SWAP_MS);
   });
 
   obs.on("SceneNameChanged", ({ oldSceneName: from, sceneName: to }) =>
@@ -82,7 +88,7 @@ export function trackAired({ obs, scenes, containers, isOnItsWay }: AiredNeeds):
     if (!scenes.store.getState().studioMode) return;
     // What is read for the first time is taken as aired.
     store.setState((aired) => ({ containers: new Map([...current, ...aired.containers]) }));
-    checkTouched();
+    checkEdits();
   });
 
   // Nothing is known of what happens while the link is down.

@@ -24,8 +24,8 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
   /** True while all is read and nothing is under way: only then is a missing item really gone. */
   const settled = createStore(() => false);
   const dispatch = (change: SourcesChange) => store.setState((state) => reduceSources(state, change), true);
-  /** OBS goes on listing a removed input until its scene is next rendered. */
-  const removedInputs = new Set<string>();
+  /** OBS goes on listing a removed source until its scene is next rendered. */
+  const removed = new Set<string>();
   const reading = new Set<string>();
   let sweeps = 0;
 
@@ -38,8 +38,7 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
       return readItems(obs, container, isGroup(container)).finally(() => reading.delete(container));
     },
     (items, container) =>
-      items &&
-      dispatch({ type: "listed", container, items: items.filter(({ name }) => !removedInputs.has(name)) }),
+      items && dispatch({ type: "listed", container, items: items.filter(({ name }) => !removed.has(name)) }),
   );
 
   /** A move into a group is announced for its scene alone, so a scene is always read with its groups. */
@@ -78,7 +77,7 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
   }
 
   obs.onLoad(async () => {
-    removedInputs.clear();
+    removed.clear();
     await scenes.whenLoaded();
     const first = onStage();
     const firstRead = sweep(first);
@@ -124,7 +123,7 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
 
   function rename(from: string, to: string) {
     dispatch({ type: "renamed", from, to });
-    removedInputs.delete(to);
+    removed.delete(to);
     sweepSoon([...holdersOf(to), ...reading]);
   }
 
@@ -147,11 +146,17 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
     if ([oldSceneName, sceneName].some((name) => isOurs({ sceneName: name, sceneUuid })))
       rename(oldSceneName, sceneName);
   });
-  obs.on("InputCreated", ({ inputName }) => removedInputs.delete(inputName) && sweepSoon(sceneNames()));
-  obs.on("InputRemoved", ({ inputName }) => {
-    removedInputs.add(inputName);
-    sweepSoon(holdersOf(inputName));
-  });
+
+  function noteRemoved(source: string) {
+    removed.add(source);
+    sweepSoon(holdersOf(source));
+  }
+
+  const noteCreated = (source: string) => removed.delete(source) && sweepSoon(sceneNames());
+  obs.on("InputRemoved", ({ inputName }) => noteRemoved(inputName));
+  obs.on("SceneRemoved", (event) => isOurs(event) && noteRemoved(event.sceneName));
+  obs.on("InputCreated", ({ inputName }) => noteCreated(inputName));
+  obs.on("SceneCreated", ({ sceneName }) => noteCreated(sceneName));
 
   return { store, settled, noteShown };
 }
