@@ -1,0 +1,24 @@
+import { expect, onTestFinished } from "vitest";
+import { createTestCore } from "./core";
+import { startFakeObs } from "./obs";
+import { connectRemote } from "./remote";
+
+export const eventually = (read) => expect.poll(read, { timeout: 15_000, interval: 20 });
+
+/** An OBS with a remote connected, both ended with the test. */
+export async function startShow(options = {}, startObs = startFakeObs) {
+  const obs = await startObs(options);
+  onTestFinished(obs.stop);
+  const remote = await connectRemote(createTestCore(), obs);
+  const { storage } = remote.core;
+  return {
+    obs,
+    ...remote,
+    /** Closes the app, lets something happen, and opens it again on the same device. */
+    async relaunch(meanwhile = async () => {}, endpoint = obs) {
+      remote.core.dispose();
+      await meanwhile();
+      return connectRemote(createTestCore({ storage }), endpoint);
+    },
+  };
+}
