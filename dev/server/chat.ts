@@ -1,9 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { APP_RETURN_URL } from "@scenelamp/contract/chat";
 import type { ChatSource } from "../../server/src/chat/source";
+import { isLoopback } from "../../server/src/http/config";
 import { BADGE_ART } from "../../src/features/demo/chat/art";
 import { playChannel } from "../../src/features/demo/chat/channel";
 
 const TOKENS = { accessToken: "scripted-access", refreshToken: "scripted-refresh" };
+
+export const isAppOrBrowserBuild = (url: string) => url === APP_RETURN_URL || isLoopback(new URL(url));
 
 /**
  * Replays the demo's chat in any channel but "nobody", which does not exist. Consent is given at once.
@@ -26,7 +30,7 @@ export function scriptedChat(): ChatSource {
       };
     },
     app: {
-      tokenKey: "the scripted chat has no tokens worth hiding",
+      mayReturnTo: isAppOrBrowserBuild,
       badges: () => Promise.resolve(BADGE_ART),
       consentUrl: (state, redirectUri) => `${redirectUri}?code=scripted&state=${state}`,
       exchange: () => Promise.resolve({ userId: "1", login: "sample_streamer", tokens: TOKENS }),

@@ -8,7 +8,7 @@ import {
   streamEventSchema,
 } from "./model";
 
-/** The server answers a post within this time, and never sends it later. */
+/** The server gives up on a post after this time, and never sends it later. */
 export const POST_DEADLINE_MS = 8000;
 
 /** The client's choice. The answer repeats it. */
@@ -34,6 +34,13 @@ export const chatFrameSchema = z.discriminatedUnion("type", [
     events: z.array(streamEventSchema),
   }),
 ]);
+
+/** For developers. What the app shows comes from `chatStatus` and `refused`. */
+export interface ChatErrorFrame {
+  type: "error";
+  code: "invalidPost" | "interrupted" | "unknownChannel";
+  message: string;
+}
 
 export type PostAnswer = z.infer<typeof postAnswerSchema>;
 export type ChatFrame = z.infer<typeof chatFrameSchema>;

@@ -1,6 +1,5 @@
 import type { ChatMessage, ChatStatus, Removal, StreamEvent } from "./model";
 
-export const KEPT_MESSAGES = 200;
 export const KEPT_EVENTS = 30;
 
 export function isRemovedBy(removal: Removal, message: ChatMessage) {

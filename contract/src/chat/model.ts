@@ -14,7 +14,8 @@ export const chatMessageSchema = z.object({
   badges: z.array(z.string()),
   text: z.string(),
   /** Positions count code points, and `end` is included. */
-  emotes: z.array(z.object({ id: z.string(), start: z.int(), end: z.int(), url: z.string() })),
+  emotes: z.array(z.object({ id: z.string(), start: z.int(), end: z.int() })),
+  emoteUrls: z.record(z.string(), z.string()),
   at: moment,
 });
 

@@ -48,9 +48,9 @@ export interface FollowListener {
 
 /** What takes an application registered with Twitch. */
 export interface TwitchApp {
-  /** Encrypts its tokens in the database. */
-  tokenKey: string;
   badges(channelId: string): Promise<BadgeArt>;
+  /** Whether the browser may be sent there after the consent page. */
+  mayReturnTo(url: string): boolean;
   consentUrl(state: string, redirectUri: string): string;
   exchange(code: string, redirectUri: string): Promise<{ userId: string; login: string; tokens: Tokens }>;
   /** Gives null if the consent has ended, and throws if Twitch could not say. */

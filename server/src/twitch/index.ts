@@ -16,7 +16,6 @@ export function createTwitchSource(
   return {
     read: (channel, listener) => readChannel(addresses, channel, listener),
     app: credentials && {
-      tokenKey: credentials.tokenKey,
       ...createOAuth(credentials, addresses),
       badges: createBadgeReader(credentials),
       post: createPoster(credentials, addresses),

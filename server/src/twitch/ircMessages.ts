@@ -16,7 +16,7 @@ export function messageOf(line: IrcLine, text: string, emoteAddress: string): Ch
   const emotes = [...line.emoteOffsets].flatMap(([id, ranges]) =>
     ranges.map((range) => {
       const [start = 0, end = 0] = range.split("-").map(Number);
-      return { id, start, end, url: `${emoteAddress}/${encodeURIComponent(id)}/static/dark/2.0` };
+      return { id, start, end };
     }),
   );
   return {
@@ -27,6 +27,9 @@ export function messageOf(line: IrcLine, text: string, emoteAddress: string): Ch
     badges: [...badges].map(([set, version]) => `${set}/${version}`),
     text,
     emotes,
+    emoteUrls: Object.fromEntries(
+      emotes.map(({ id }) => [id, `${emoteAddress}/${encodeURIComponent(id)}/static/dark/2.0`]),
+    ),
     at: timeOf(line),
   };
 }

@@ -1,3 +1,4 @@
+import { APP_RETURN_URL } from "@scenelamp/contract/chat";
 import {
   exchangeCode,
   getTokenInfo,
@@ -6,14 +7,21 @@ import {
   revokeToken,
   type AccessToken,
 } from "@twurple/auth";
+import * as z from "zod";
 import type { Tokens, TwitchApp } from "../chat/source";
 import type { TwitchAddresses } from "./addresses";
-import { guarded, statusOf } from "./calls";
+import { guarded } from "./calls";
 import type { TwitchCredentials } from "./settings";
 
 export const SCOPES = ["user:write:chat", "moderator:read:followers"];
 
-type OAuth = Pick<TwitchApp, "consentUrl" | "exchange" | "refresh" | "isValid" | "revoke">;
+// "invalid client" is about our own settings, and an operator's typo must not cost users their consent.
+const endedConsentSchema = z.object({
+  statusCode: z.literal([400, 401]),
+  body: z.string().refine((body) => !/invalid client/i.test(body)),
+});
+
+type OAuth = Pick<TwitchApp, "mayReturnTo" | "consentUrl" | "exchange" | "refresh" | "isValid" | "revoke">;
 
 function tokensOf({ accessToken, refreshToken }: AccessToken): Tokens {
   if (!refreshToken) throw new Error("No refresh token.");
@@ -35,8 +43,7 @@ export function createOAuth(
     try {
       return tokensOf(await refreshUserToken(clientId, clientSecret, refreshToken));
     } catch (error) {
-      // Twitch documents both. A 403 is about our own secret, and must not cost users their consent.
-      if (statusOf(error) === 400 || statusOf(error) === 401) return null;
+      if (endedConsentSchema.safeParse(error).success) return null;
       throw error;
     }
   }
@@ -52,6 +59,7 @@ export function createOAuth(
   }
 
   return {
+    mayReturnTo: (url) => url === APP_RETURN_URL,
     consentUrl(state, redirectUri) {
       const query = new URLSearchParams({
         response_type: "code",

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 const SLOT_HEIGHT = 10;
 
 interface InlinePictureProps {
-  url: string;
+  url: string | undefined;
   name: string;
   size: number;
   /** Shown if the picture does not load. */
@@ -16,7 +16,7 @@ interface InlinePictureProps {
 /** A picture within a line of text. It overflows a low slot, so the line is no taller for it. */
 export function InlinePicture({ url, name, size, fallback }: InlinePictureProps) {
   const [hasFailed, setFailed] = useState(false);
-  if (hasFailed) return fallback;
+  if (!url || hasFailed) return fallback;
   return (
     <View style={[styles.slot, { width: size }]}>
       <Image

@@ -34,7 +34,13 @@ export const MessageRow = memo(function MessageRow({ message, channel, badgeArt,
           const { text } = piece;
           if (piece.kind === "emote")
             return (
-              <InlinePicture key={index} url={piece.url} name={text} size={LINE_HEIGHT} fallback={text} />
+              <InlinePicture
+                key={index}
+                url={message.emoteUrls[piece.id]}
+                name={text}
+                size={LINE_HEIGHT}
+                fallback={text}
+              />
             );
           if (piece.kind === "text" || !isMention) return text;
           return (

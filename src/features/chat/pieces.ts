@@ -1,6 +1,6 @@
 import type { ChatMessage } from "@scenelamp/contract/chat";
 
-export type Piece = { kind: "text" | "mention"; text: string } | { kind: "emote"; text: string; url: string };
+export type Piece = { kind: "text" | "mention"; text: string } | { kind: "emote"; text: string; id: string };
 
 // These would let a viewer reverse the rest of the line, their own name included.
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
@@ -27,10 +27,10 @@ export function piecesOf({ text, emotes }: Pick<ChatMessage, "text" | "emotes">,
   const between = (start: number, end?: number) => codePoints.slice(start, end).join("");
   const pieces: Piece[] = [];
   let position = 0;
-  for (const { start, end, url } of [...emotes].sort((a, b) => a.start - b.start)) {
+  for (const { id, start, end } of [...emotes].sort((a, b) => a.start - b.start)) {
     if (start < position || end < start || end >= codePoints.length) continue;
     pieces.push(...splitAtMentions(between(position, start), channel));
-    pieces.push({ kind: "emote", text: between(start, end + 1), url });
+    pieces.push({ kind: "emote", text: between(start, end + 1), id });
     position = end + 1;
   }
   return [...pieces, ...splitAtMentions(between(position), channel)];

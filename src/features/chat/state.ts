@@ -1,6 +1,5 @@
 import {
   isRemovedBy,
-  KEPT_MESSAGES,
   withEvents,
   type BadgeArt,
   type ChatFrame,
@@ -9,6 +8,8 @@ import {
   type Removal,
   type StreamEvent,
 } from "@scenelamp/contract/chat";
+
+export const KEPT_MESSAGES = 200;
 
 export interface ChatState {
   /** Null until the server has said. */

@@ -12,7 +12,13 @@ export { OTHER_CHANNEL, STREAMER } from "./users";
 
 const ART =
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" fill="teal"/></svg>';
-const ROUTES = { post: "POST /mock/chat/messages", token: "POST /auth/token", revoke: "POST /auth/revoke" };
+const ROUTES = {
+  post: "POST /mock/chat/messages",
+  token: "POST /auth/token",
+  revoke: "POST /auth/revoke",
+  validate: "GET /auth/validate",
+  followers: "GET /mock/channels/followers",
+};
 
 function respond(response, { status = 200, json, html }) {
   response.writeHead(status, {
@@ -77,7 +83,7 @@ export async function startFakeTwitch() {
     ...helix.controls,
     /** The real adapter, aimed at this fake. With null it is that of a server without credentials. */
     source: (credentials = CREDENTIALS) => createTwitchSource(credentials, addresses),
-    calls: (route) => requests.filter((made) => made === (ROUTES[route] ?? route)).length,
+    calls: (route) => requests.filter((made) => made === ROUTES[route]).length,
     failNext: (route, status, message = "") => nextAnswers.set(ROUTES[route], () => failure(status, message)),
     stallNext: (route) => nextAnswers.set(ROUTES[route], () => new Promise(() => {})),
     dropNextPost: (message) =>
@@ -104,6 +110,11 @@ export async function startFakeTwitch() {
         clearInterval(timer);
         return sent;
       };
+    },
+    /** Forgets calls, posts, followers and consents, between two tests. */
+    forget() {
+      for (const record of [requests, helix.controls.posts, eventSub.followers]) record.length = 0;
+      oauth.end(({ login }) => login);
     },
     stop() {
       sockets.clients.forEach((socket) => socket.terminate());

@@ -4,7 +4,6 @@ import { idOf, STREAMER } from "./users";
 export const CREDENTIALS = {
   clientId: "fake-client",
   clientSecret: "secret-of-the-fake-client",
-  tokenKey: "a key for tests, long enough to be taken",
 };
 
 export const failure = (status, message) => ({ status, json: { status, message } });

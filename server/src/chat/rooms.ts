@@ -1,0 +1,76 @@
+import { repeat } from "../chores";
+import type { App } from "../context";
+import type { SocketClient } from "../sockets";
+import { linkChanged } from "./links";
+import { createRoom, type Room, type RoomNeeds } from "./room";
+
+const UPKEEP_MS = 500;
+/** A device that is back within this time has missed nothing. */
+export const LINGER_MS = 30_000;
+
+interface Tenancy {
+  room: Room;
+  devices: number;
+  lastLeftAt: number;
+  isOutOfDate: boolean;
+}
+
+/** Opens a room for an account's first device, and closes it a little after the last has left. */
+export function manageRooms(app: App, needs: RoomNeeds) {
+  const { clock, log, notices, settings } = needs;
+  const tenancies = new Map<string, Tenancy>();
+  const busy = new Set<Tenancy>();
+  const warn = (err: unknown) => log.warn({ err }, "A chat could not be kept up");
+
+  async function reload(accountId: string) {
+    const tenancy = tenancies.get(accountId);
+    if (!tenancy) return;
+    tenancy.isOutOfDate = false;
+    await tenancy.room.reload().catch((err: unknown) => {
+      tenancy.isOutOfDate = true;
+      warn(err);
+    });
+  }
+
+  async function close(accountId: string) {
+    const tenancy = tenancies.get(accountId);
+    tenancies.delete(accountId);
+    await tenancy?.room.close().catch(warn);
+  }
+
+  async function keepUp(accountId: string, { room, devices, lastLeftAt, isOutOfDate }: Tenancy) {
+    if (devices === 0 && clock.now().getTime() - lastLeftAt >= LINGER_MS) return close(accountId);
+    if (isOutOfDate) await reload(accountId);
+    await room.upkeep();
+  }
+
+  repeat(app, UPKEEP_MS, () => {
+    for (const [accountId, tenancy] of tenancies) {
+      if (busy.has(tenancy)) continue;
+      busy.add(tenancy);
+      void keepUp(accountId, tenancy)
+        .catch(warn)
+        .finally(() => busy.delete(tenancy));
+    }
+  });
+  settings.onChange(({ accountId }) => reload(accountId));
+  notices.subscribe(linkChanged, ({ accountId }) => reload(accountId));
+  notices.onGap(() => Promise.all([...tenancies.keys()].map(reload)));
+  app.addHook("onClose", () => Promise.all([...tenancies.keys()].map(close)));
+
+  return function roomFor({ accountId, onClose }: SocketClient) {
+    const tenancy = tenancies.get(accountId) ?? {
+      room: createRoom(accountId, needs),
+      devices: 0,
+      lastLeftAt: 0,
+      isOutOfDate: false,
+    };
+    tenancies.set(accountId, tenancy);
+    tenancy.devices++;
+    onClose(() => {
+      tenancy.devices--;
+      tenancy.lastLeftAt = clock.now().getTime();
+    });
+    return tenancy.room;
+  };
+}
