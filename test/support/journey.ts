@@ -12,6 +12,12 @@ export const test = base.extend({
     { scope: "worker" },
   ],
   baseURL: ({ webApp }, use) => use(webApp.url),
+  /** `keep(part)` stops an OBS, server or other part when the journey ends. */
+  keep: async ({}, use) => {
+    const parts = [];
+    await use((part) => parts.unshift(part) && part);
+    for (const part of parts) await part.stop();
+  },
   page: async ({ page }, use) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
@@ -19,5 +25,9 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
+
+export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
+export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: true });
+export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 
 export { expect };
