@@ -4,10 +4,10 @@ import { inTransaction, openDatabase } from "../../server/src/database";
 import { withConnection } from "../../server/src/database/migrate";
 import { MAX_KEPT_DELETIONS } from "../../server/src/settings/save";
 import { MAX_SOCKETS_PER_ACCOUNT } from "../../server/src/sockets/hub";
-import { startServer } from "../support/server";
+import { openSocket, startServer } from "../support/server";
 import { administer } from "../support/server/database";
 import { deletion, newLink, settingsIn, times } from "../support/server/edits";
-import { signedIn } from "../support/server/people";
+import { newAddress, signedIn } from "../support/server/people";
 
 let server, twin;
 beforeAll(async () => {
@@ -71,6 +71,31 @@ it("asks sockets to come back when it shuts down, and keeps sign-ins and setting
   expect(await socket.closed).toBe(CLOSE_CODES.restarting);
   await twin.resume();
   expect((await user.settings()).links).toHaveLength(1);
+});
+
+it("finishes a request that is under way when it shuts down", async () => {
+  let stopped;
+  const leaving = await server.startTwin({
+    mailer: {
+      async send() {
+        stopped = leaving.pause();
+        await socket.closed;
+      },
+    },
+  });
+  const socket = await openSocket(leaving.url);
+  const answer = await leaving.request("POST", "/auth/login", { body: { email: newAddress() } });
+  expect([answer.status, answer.headers.get("connection")]).toEqual([202, "close"]);
+  await stopped;
+});
+
+it("deletes an account in the middle of its saves, and tells those that come too late", async () => {
+  const user = await signedIn(server);
+  await user.save(newLink("first"));
+  const saves = times(6, (batch) => user.save(...times(100, (row) => newLink(`${batch}-${row}`))));
+  await Promise.race(saves);
+  expect(await twin.request("DELETE", "/account", { token: user.token })).toMatchObject({ status: 204 });
+  for (const { status } of await Promise.all(saves)) expect([200, 401]).toContain(status);
 });
 
 it("limits the sockets of an account", async () => {

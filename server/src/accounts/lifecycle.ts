@@ -16,14 +16,16 @@ export async function openAccount(db: Queries, email: string, now: Date) {
   return account.id;
 }
 
+/** Taken before any of the account's rows, so that a deletion and a save cannot wait for each other. */
+export async function lockAccount(transaction: Queries, accountId: string) {
+  const [account] = await transaction.select().from(accounts).where(eq(accounts.id, accountId)).for("update");
+  return account;
+}
+
 export const deleteAccount = (db: Database, accountId: string) =>
   inTransaction(db, async (transaction) => {
     // The lock keeps out a new sign-in, whose end nobody would announce.
-    const [account] = await transaction
-      .select()
-      .from(accounts)
-      .where(eq(accounts.id, accountId))
-      .for("update");
+    const account = await lockAccount(transaction, accountId);
     if (!account) return;
     await endSessions(transaction, eq(sessions.accountId, accountId));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, account.email));

@@ -26,6 +26,19 @@ const contentPolicy = (publicUrl: string) => ({
   },
 });
 
+/** Node closes only idle connections at a shutdown. A busy one would be kept alive, and hold it up. */
+function hangUpAfterLastAnswers(app: App) {
+  let isClosing = false;
+  app.addHook("preClose", (done) => {
+    isClosing = true;
+    done();
+  });
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (isClosing) reply.header("connection", "close");
+    done();
+  });
+}
+
 export async function createApp(config: Omit<HttpConfig, "HOST" | "PORT">, stream: LogStream): Promise<App> {
   const app = fastify({
     logger: { level: config.LOG_LEVEL, stream, serializers: logSerializers },
@@ -42,6 +55,7 @@ export async function createApp(config: Omit<HttpConfig, "HOST" | "PORT">, strea
     reply.header("cache-control", "no-store");
     done();
   });
+  hangUpAfterLastAnswers(app);
   await app.register(cookie);
   await app.register(helmet, {
     contentSecurityPolicy: contentPolicy(config.PUBLIC_URL),

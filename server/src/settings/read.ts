@@ -9,10 +9,14 @@ export const selectRecords = (db: Queries, accountId: string, which: SQL | undef
     .from(settingsRecords)
     .where(and(eq(settingsRecords.accountId, accountId), which));
 
+export async function readHead(db: Queries, accountId: string) {
+  const [head] = await db.select().from(settingsHeads).where(eq(settingsHeads.accountId, accountId));
+  return head ?? { revision: 0, prunedRevision: 0 };
+}
+
 /** Needs a transaction in which the account's settings hold still. */
 export async function changesSince(transaction: Queries, accountId: string, since: number) {
-  const [head] = await transaction.select().from(settingsHeads).where(eq(settingsHeads.accountId, accountId));
-  const { revision = 0, prunedRevision = 0 } = head ?? {};
+  const { revision, prunedRevision } = await readHead(transaction, accountId);
   // A device is ahead of us after the database was restored from a backup.
   const complete = since === 0 || since < prunedRevision || since > revision;
   const records = await selectRecords(

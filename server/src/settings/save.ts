@@ -7,9 +7,11 @@ import {
 } from "@scenelamp/contract/settings";
 import { and, desc, eq, inArray, lte, not, or, sql } from "drizzle-orm";
 import * as z from "zod";
+import { lockAccount } from "../accounts/lifecycle";
 import type { Queries } from "../database";
+import { refusal } from "../http/errors";
 import { publish } from "../notices";
-import { selectRecords } from "./read";
+import { readHead, selectRecords } from "./read";
 import { settingsHeads, settingsRecords } from "./tables";
 
 export const MAX_KEPT_DELETIONS = 10_000;
@@ -30,15 +32,6 @@ function concernedBy(edits: Edit[]) {
   );
   const { id, collection, deleted } = settingsRecords;
   return or(inArray(id, ids), and(inArray(collection, [...new Set(lists)]), not(deleted)));
-}
-
-async function lockHead(transaction: Queries, accountId: string) {
-  const [head] = await transaction
-    .insert(settingsHeads)
-    .values({ accountId })
-    .onConflictDoUpdate({ target: settingsHeads.accountId, set: { accountId } })
-    .returning();
-  return head?.revision ?? 0;
 }
 
 /** Gives the revision up to which deletions were dropped, if any were. */
@@ -68,20 +61,21 @@ async function store(transaction: Queries, accountId: string, records: SettingsR
   const hasDeletion = records.some(({ deleted }) => deleted);
   const prunedRevision = hasDeletion ? await pruneDeletions(transaction, accountId) : undefined;
   await transaction
-    .update(settingsHeads)
-    .set({ revision, prunedRevision })
-    .where(eq(settingsHeads.accountId, accountId));
+    .insert(settingsHeads)
+    .values({ accountId, revision })
+    .onConflictDoUpdate({ target: settingsHeads.accountId, set: { revision, prunedRevision } });
   await publish(transaction, settingsChanged, { accountId, revision });
 }
 
-/** Gives the refusals. The account's settings stay locked until the transaction ends. */
+/** Gives the refusals. An account's saves take turns, so its revisions commit in order. */
 export async function saveEdits(
   transaction: Queries,
   accountId: string,
   edits: (Edit | undefined)[],
   now: Date,
 ) {
-  const revision = await lockHead(transaction, accountId);
+  if (!(await lockAccount(transaction, accountId))) throw refusal("signedOut", "The account was deleted.");
+  const { revision } = await readHead(transaction, accountId);
   const known = await selectRecords(
     transaction,
     accountId,

@@ -2,7 +2,6 @@ import type { Collection, SettingsRecord } from "@scenelamp/contract/settings";
 import { boolean, index, integer, json, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
 import { ownerColumn } from "../accounts/tables";
 
-/** One row an account. Saves lock it, so they take turns and revisions commit in order. */
 export const settingsHeads = pgTable("settings_heads", {
   accountId: ownerColumn().primaryKey(),
   revision: integer().notNull().default(0),
