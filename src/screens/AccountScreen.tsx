@@ -17,7 +17,10 @@ export function AccountScreen() {
           <LeaveGroup
             email={profile.email}
             unsent={unsent}
-            onAboutToSignOut={settings.flush}
+            onAboutToSignOut={() => {
+              settings.withdrawUndo();
+              void settings.refresh();
+            }}
             onLeft={() => routes.isFocused() && routes.goBack()}
           />
         </>

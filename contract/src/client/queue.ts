@@ -1,10 +1,13 @@
 import * as z from "zod";
 import {
   LISTS,
+  MAX_LIST_LENGTH,
+  nextOrder,
   recordSchema,
   winningStamp,
   type Change,
   type Edit,
+  type Settings,
   type SettingsDocument,
 } from "../settings";
 
@@ -93,5 +96,16 @@ export function checkStamps({ queue, clockOffset }: SyncData, offset: number, de
     const possible = readings.filter((reading) => reading <= serverNow);
     const madeAt = possible.length > 0 ? Math.max(...possible) : serverNow;
     return { edit: { ...queued.edit, updatedAt: Math.max(notBefore, madeAt) } };
+  });
+}
+
+/** Puts the rows that were made before the account's lists were known after those, not among them. */
+export function placeAfter(known: Settings, queue: Queued[]): Queued[] {
+  return queue.map((queued) => {
+    const { edit } = queued;
+    if ("deleted" in edit || edit.collection === "general" || edit.set.order === undefined) return queued;
+    // The gap leaves room for rows that were dragged to the top, whose order is below zero.
+    const order = nextOrder(known[edit.collection]) + MAX_LIST_LENGTH + edit.set.order;
+    return { ...queued, edit: { ...edit, set: { ...edit.set, order } } };
   });
 }

@@ -11,7 +11,15 @@ import {
   type Settings,
   type SettingsAnswer,
 } from "../settings";
-import { checkStamps, enqueue, NO_SYNC_DATA, type Queued, type RowAddress, type SyncData } from "./queue";
+import {
+  checkStamps,
+  enqueue,
+  NO_SYNC_DATA,
+  placeAfter,
+  type Queued,
+  type RowAddress,
+  type SyncData,
+} from "./queue";
 import type { Readable } from "./readable";
 
 /** The row is out of sight, and nothing is sent until `confirm`. Only the first of the two calls counts. */
@@ -80,7 +88,7 @@ export function createReplica(data: StoreApi<SyncData>, now: () => number, onEdi
         sent.map((queued) => [queued, "stored"]),
       );
       answer.refused?.forEach(({ index, code }) => verdicts.set(sent[index], code));
-      const queue = state.queue.flatMap((queued) => {
+      const left = state.queue.flatMap((queued) => {
         const verdict = verdicts.get(queued);
         // If the unknown row is one that waits here, the edit that makes it already has the newer values.
         if (verdict === "stored" || verdict === "unknownRow") return [];
@@ -90,6 +98,8 @@ export function createReplica(data: StoreApi<SyncData>, now: () => number, onEdi
       const deviceNow = now();
       const clockOffset = answer.serverTime - deviceNow;
       confirmed = mergeRecords(answer.complete ? EMPTY_DOCUMENT : confirmed, answer.records);
+      const isFirstAnswer = state.clockOffset === null;
+      const queue = isFirstAnswer ? placeAfter(readSettings(confirmed), left) : left;
       write({
         clockOffset,
         revision: answer.revision,

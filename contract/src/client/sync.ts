@@ -32,8 +32,6 @@ export interface Sync {
   leave(): void;
   /** Reads and sends now. Resolves when that has worked or failed, and `state` says which. */
   refresh(): Promise<void>;
-  /** Like `refresh`, but first ends the wait of deletions that could still be undone. */
-  flush(): Promise<void>;
 }
 
 /** One stretch of syncing with one account. Answers to an earlier stretch are ignored. */
@@ -106,7 +104,8 @@ export function createSync(needs: SyncNeeds): Sync {
   function work(news: Partial<Run>) {
     const current = run && Object.assign(run, news);
     if (current && !current.working && nextStep(current)) {
-      current.working = drain(current);
+      // Edits made in one go travel in one request.
+      current.working = Promise.resolve(current).then(drain);
       // Trouble stays on show until an attempt has ended it.
       if (["off", "synced"].includes(state.getState().phase)) become("syncing");
     }
@@ -142,15 +141,10 @@ export function createSync(needs: SyncNeeds): Sync {
     void refresh();
   }
 
-  function flush() {
-    replica.confirmDeletions();
-    return refresh();
-  }
-
   data.subscribe((changed) => state.setState(backlogOf(changed)));
   // The offer to undo did not outlive the restart.
   replica.confirmDeletions();
 
   const edit = createEditor(replica, newId);
-  return { store: replica.settings, state, edit, start, stop, leave, refresh, flush };
+  return { store: replica.settings, state, edit, start, stop, leave, refresh };
 }

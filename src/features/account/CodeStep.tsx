@@ -34,8 +34,7 @@ export function CodeStep({ request, onBack, onSignedIn }: CodeStepProps) {
 
   const signingIn = useMutation({
     mutationFn: (entered: string) => account.signIn(email, entered),
-    onSuccess: () =>
-      toasts.show({ tone: "success", topic: "account", text: (t) => t("account.signedInAs", { email }) }),
+    onSuccess: () => toasts.show({ tone: "success", topic: "account", text: (t) => t("account.signedIn") }),
     onError(failure) {
       setError(explainFailure(failure)(t));
       if (failureOf(failure) === "refused") setCode("");

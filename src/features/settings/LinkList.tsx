@@ -67,7 +67,7 @@ export function LinkList() {
       list="links"
       lookOf={({ title, url, favourite }) => ({
         title,
-        detail: shorten(shortAddress(url)),
+        detail: title === titleForLink(url) ? shorten(shortAddress(url)) : titleForLink(url),
         icon: favourite ? "star" : undefined,
       })}
       renderSheet={(sheet) => <LinkSheet {...sheet} />}

@@ -3,11 +3,15 @@ import { MAX_LIST_LENGTH, type ListName, type Row } from "@scenelamp/contract/se
 import type { Toasts } from "../../shared/toasts";
 import { shorten } from "./names";
 
+const UNDO_TOPIC = "deletedRow.";
+
 export interface RowActions {
   /** Saves a form as a new row, or over the one that it was opened with. False if the list has no room. */
   saveRow<List extends ListName>(list: List, opened: Row<List> | undefined, values: RowValues<List>): boolean;
   /** Hides the row, and deletes it once the toast that offers to undo that has gone. */
   deleteRow(list: ListName, id: string, name: string): void;
+  /** Takes those toasts away, which makes their deletions final. */
+  withdrawUndo(): void;
 }
 
 /** Another device may have changed the other fields while the form was open. */
@@ -34,10 +38,16 @@ export function createRowActions(edit: SettingsEditor, toasts: Toasts): RowActio
       const deletion = edit.remove(list, id);
       toasts.show({
         tone: "info",
+        topic: UNDO_TOPIC + id,
         text: (t) => t("settings.deleted", { name: shorten(name) }),
         action: { label: (t) => t("common.undo"), run: deletion.undo },
         onExpire: deletion.confirm,
       });
+    },
+
+    withdrawUndo() {
+      const offers = toasts.store.getState().shown.filter(({ topic }) => topic?.startsWith(UNDO_TOPIC));
+      offers.forEach(({ id }) => toasts.dismiss(id));
     },
   };
 }

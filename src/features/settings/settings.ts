@@ -4,7 +4,7 @@ import { openRecord } from "../../shared/storedRecord";
 import type { Account, AccountState } from "../account";
 import { createRowActions, type RowActions } from "./rowActions";
 
-export type Settings = Pick<Sync, "store" | "state" | "edit" | "refresh" | "flush"> & RowActions;
+export type Settings = Pick<Sync, "store" | "state" | "edit" | "refresh"> & RowActions;
 
 export const SETTINGS_RECORD = { key: "settings", version: 1, schema: syncDataSchema, initial: NO_SYNC_DATA };
 
@@ -12,6 +12,7 @@ export async function createSettings(needs: Core & { account: Account }): Promis
   const { account, toasts, newId, onDispose } = needs;
   const data = await openRecord(needs, SETTINGS_RECORD);
   const sync = createSync({ api: account.api, socket: account.socket, data, newId });
+  const rowActions = createRowActions(sync.edit, toasts);
 
   function follow({ status, profile }: AccountState, before?: AccountState) {
     if (status === before?.status && profile?.id === before.profile?.id) return;
@@ -30,7 +31,8 @@ export async function createSettings(needs: Core & { account: Account }): Promis
   });
   account.onWake(() => void sync.refresh());
   onDispose(account.store.subscribe(follow));
+  onDispose(rowActions.withdrawUndo);
   onDispose(sync.stop);
   follow(account.store.getState());
-  return { ...sync, ...createRowActions(sync.edit, toasts) };
+  return { ...sync, ...rowActions };
 }

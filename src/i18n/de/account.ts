@@ -50,7 +50,7 @@ export const account: typeof english = {
     resent: "Ein neuer Code ist unterwegs.",
     otherEmail: "Adresse ändern",
   },
-  signedInAs: "Angemeldet als {{email}}",
+  signedIn: "Du bist angemeldet.",
   failures: {
     unreachable: "Der Server ist nicht erreichbar. Prüfe deine Internetverbindung und versuche es erneut.",
     server: "Der Server konnte das gerade nicht erledigen. Versuche es gleich noch einmal.",

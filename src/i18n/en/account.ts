@@ -44,7 +44,7 @@ export const account = {
     resent: "A new code is on its way.",
     otherEmail: "Change email",
   },
-  signedInAs: "Signed in as {{email}}",
+  signedIn: "You are signed in.",
   failures: {
     unreachable: "The server could not be reached. Check your internet connection and try again.",
     server: "The server could not do that just now. Try again in a moment.",
