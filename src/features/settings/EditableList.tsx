@@ -2,6 +2,7 @@ import { MAX_LIST_LENGTH, type Row } from "@scenelamp/contract/settings";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import { READING_WIDTH, space } from "../../app/theme";
 import { Button } from "../../components/Button";
@@ -35,6 +36,8 @@ export function EditableList<List extends EditedList>({
   const rows = useSettingsValue((lists: { [Name in EditedList]: Row<Name>[] }): Row<List>[] => lists[list]);
   const isLoading = useSyncState(({ phase, isLoaded }) => phase === "syncing" && !isLoaded);
   const [sheet, setSheet] = useState<{ row?: Row<List> } | null>(null);
+  // Sideways swipes are left to the navigator, which goes back on them.
+  const [upAndDown] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]));
   const topic: EditedList = list;
   const about = t(`settings.${topic}.about`);
 
@@ -43,6 +46,8 @@ export function EditableList<List extends EditedList>({
       {rows.length > 0 ? (
         <ReorderableList
           data={rows}
+          panGesture={upAndDown}
+          windowSize={5}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
             <ListRow

@@ -30,6 +30,8 @@ export async function createSettings(needs: Core & { account: Account }): Promis
       });
   });
   account.onWake(() => void sync.refresh());
+  // The attempt that fails is what shows sync as offline.
+  onDispose(needs.online.subscribe((isOnline) => isOnline || void sync.refresh()));
   onDispose(account.store.subscribe(follow));
   onDispose(rowActions.withdrawUndo);
   onDispose(sync.stop);

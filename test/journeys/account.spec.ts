@@ -1,0 +1,106 @@
+import AxeBuilder from "@axe-core/playwright";
+import { PHONE } from "../support/browser";
+import { expect, test as journey } from "../support/journey";
+import { startMemoryServer } from "../support/server";
+import { enterMailedCode, signInThroughForm } from "../support/signIn";
+import { addQuickMessage, button, goBack, rows } from "./settingsSteps";
+
+const ADA = "ada@example.com";
+const DAY_MS = 24 * 3600 * 1000;
+
+const test = journey.extend({
+  server: async ({}, use) => {
+    const server = await startMemoryServer();
+    await use(server);
+    await server.stop();
+  },
+});
+test.use({ viewport: PHONE, permissions: ["clipboard-read", "clipboard-write"] });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
+  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
+}
+
+test("a new user makes an account, brings their list along, and deletes it all", async ({ page, server }) => {
+  await page.goto(`/?server=${server.url}`);
+  await button(page, "Settings").tap();
+  await button(page, "Quick messages").tap();
+  await expect(page.getByText("No quick messages yet")).toBeVisible();
+  await addQuickMessage(page, "🎉".repeat(501));
+  await expect(page.getByRole("alert")).toHaveText("That is 501 characters. Shorten it to 500.");
+  await page.getByLabel("Message", { exact: true }).fill("🎉".repeat(500));
+  await button(page, "Save").tap();
+  await goBack(page);
+
+  await button(page, "Sign in or create an account").tap();
+  await page.getByRole("tab", { name: "Create account" }).tap();
+  await page.getByLabel("Email", { exact: true }).fill("ada@example");
+  await button(page, "Send code").tap();
+  await expect(page.getByRole("alert")).toContainText("Enter an email address");
+  await page.getByLabel("Email", { exact: true }).fill(" Ada@Example.com ");
+  await button(page, "Send code").tap();
+
+  const code = page.getByLabel("Code", { exact: true });
+  await expect(code).toHaveAttribute("autocomplete", "one-time-code");
+  await code.fill(server.codeFor(ADA) === "000000" ? "000001" : "000000");
+  await expect(page.getByRole("alert")).toContainText("That code is not right");
+  await expectAccessible(page);
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await button(page, "Resend code").tap();
+  await expect.poll(() => server.mails.length).toBe(2);
+  await expect(page.getByRole("alert")).toBeHidden();
+  await page.evaluate((mail) => navigator.clipboard.writeText(mail), server.mails[1].text);
+  await button(page, "Paste code").tap();
+
+  await button(page, "Account").tap();
+  await expect(page.getByText("14 days left in your trial").filter({ visible: true })).toBeVisible();
+  await expect(page.getByText("Up to date")).toBeVisible();
+  await expectAccessible(page);
+  const token = await server.signIn(ADA);
+  expect((await server.request("GET", "/settings", { token })).body.records).toMatchObject([
+    { fields: { text: { value: "🎉".repeat(500) } } },
+  ]);
+
+  await button(page, "Delete account").tap();
+  await button(page, "Delete for good").tap();
+  await expect(button(page, "Sign in or create an account")).toBeVisible();
+  await expect(button(page, "Quick messages")).toContainText("None yet");
+  expect((await server.request("GET", "/me", { token })).status).toBe(401);
+});
+
+test("edits wait through an ended sign-in and an ended trial, and sign-out warns", async ({
+  page,
+  server,
+}) => {
+  const notice = (text) => page.getByRole("status").filter({ hasText: text });
+  await signInThroughForm(page, server, ADA);
+  await button(page, "Settings").tap();
+  await button(page, "Quick messages").tap();
+
+  server.fail(401, "PUT /settings");
+  await addQuickMessage(page, "GG");
+  await expect(notice("Sync is paused")).toContainText("1 change is waiting");
+  server.fail(null);
+  await button(page, "Sign in again").tap();
+  await expect(page.getByLabel("Email", { exact: true })).toHaveValue(ADA);
+  await button(page, "Send code").tap();
+  const saved = page.waitForResponse((answer) => answer.request().method() === "PUT" && answer.ok());
+  await enterMailedCode(page, server, ADA);
+  await saved;
+
+  server.clock.advance(15 * DAY_MS);
+  await addQuickMessage(page, "Back in 5");
+  await expect(notice("Sync is read-only")).toContainText("1 change is waiting");
+  await goBack(page);
+  await expect(button(page, "Account")).toContainText("Your trial has ended");
+  await button(page, "Account").tap();
+  await button(page, "Sign out").tap();
+  await expect(page.getByRole("dialog")).toContainText("1 change has not reached your account yet");
+  await button(page, "Sign out and discard").tap();
+  await expect(button(page, "Quick messages")).toContainText("None yet");
+
+  await signInThroughForm(page, server, ADA);
+  await button(page, "Quick messages").tap();
+  await expect(rows(page)).toHaveText([/GG/]);
+});
