@@ -1,0 +1,38 @@
+import { startFakeObs } from "../test/support/obs/fake";
+import { DEV_FOLDER, publishSkiaEngine, runExpo } from "./expoCli";
+import { startDevServer } from "./server";
+
+const APP_PORT = 8081;
+const SAMPLE_OBS_PORT = 4456;
+
+/** The app is useful without either part, so one that cannot start is reported and left out. */
+function optional<Part>(name: string, starting: Promise<Part>) {
+  return starting.catch(
+    (error: Error) => void console.error(`\nThe ${name} did not start. ${error.message}`),
+  );
+}
+
+const [obs, server] = await Promise.all([
+  optional("sample OBS", startFakeObs({ demo: true, port: SAMPLE_OBS_PORT })),
+  optional("server", startDevServer()),
+]);
+
+publishSkiaEngine();
+const app = runExpo(DEV_FOLDER, ["start", "--localhost", "--port", String(APP_PORT)]);
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => app.kill());
+
+const addresses = [
+  `App                 http://localhost:${APP_PORT}`,
+  obs && `Sample OBS          ${obs.url}, listed under Connect`,
+  server && `Website and server  ${server.url}`,
+  server && `Sample account      ${server.sampleEmail}; its sign-in codes are printed here`,
+  "Sample companion    pairing code 123456",
+];
+console.log(`\nScenelamp\n  ${addresses.filter(Boolean).join("\n  ")}\n\nCtrl-C ends it all.\n`);
+
+const exitCode = await app.then(
+  () => 0,
+  (error: { exitCode?: number }) => error.exitCode ?? 0,
+);
+await Promise.all([obs?.stop(), server?.stop()]);
+process.exit(exitCode);
