@@ -22,7 +22,8 @@ test("lists rooms, zones, lamps and plugs, and says which cannot be reached", as
 test("puts each lamp under its room, with the starred one's room first", async () => {
   const { state, named } = await pairedLights();
   const ids = (...names) => names.map((name) => named(name).id);
-  expect(sectionsOf(state().lighting, named("Shelf").id)).toEqual([
+  const lampIds = state().lighting.lamps.map(({ id }) => id);
+  expect(sectionsOf(state().lighting.rooms, lampIds, named("Shelf").id)).toEqual([
     ids("Studio", "Key light", "Neon sign", "Shelf"),
     ids("Backdrop"),
     ids("Hallway"),

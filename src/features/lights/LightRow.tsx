@@ -36,6 +36,8 @@ export const LightRow = memo(function LightRow({ id }: { id: string }) {
   const isStarred = useLightsState(({ starredId }) => starredId === id);
   if (!target) return null;
   const { kind, name, on, brightness, reachable } = target;
+  const state = describeLight(t, target);
+  const detail = kind === "room" ? t("lights.roomDetail", { state }) : state;
 
   return (
     <View>
@@ -43,7 +45,7 @@ export const LightRow = memo(function LightRow({ id }: { id: string }) {
         icon={on ? ICONS[kind] : `${ICONS[kind]}-outline`}
         iconColor={on ? "accent" : "quiet"}
         title={name}
-        detail={reachable ? describeLight(t, target) : t("lights.unreachableHint")}
+        detail={reachable ? detail : t("lights.unreachableHint")}
         trailing={
           <>
             <IconButton
@@ -56,15 +58,14 @@ export const LightRow = memo(function LightRow({ id }: { id: string }) {
           </>
         }
       />
-      {brightness !== null && (
-        <View style={[styles.slider, reachable && !on && styles.dark]}>
+      {reachable && brightness !== null && (
+        <View style={[styles.slider, !on && styles.dark]}>
           <Slider
             {...BRIGHTNESS}
             step={FIVE_PERCENT}
             label={t("lights.brightness", { name })}
             value={brightness}
             valueText={t("lights.percent", { percent: percentOf(brightness) })}
-            disabled={!reachable}
             onChange={(level) => setBrightness(id, level)}
           />
         </View>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 import { Group } from "../../components/Group";
 import { Label } from "../../components/Label";
 import { Placeholder } from "../../components/Placeholder";
@@ -12,18 +13,19 @@ import { PairingSheet } from "./PairingSheet";
 
 function LightList() {
   const { t } = useTranslation();
-  const lighting = useLightsState((state) => state.lighting);
+  const rooms = useLightsState(({ lighting }) => lighting.rooms);
+  const lampIds = useLightsState(useShallow(({ lighting }) => lighting.lamps.map(({ id }) => id)));
   const wasRead = useLightsState(({ readAt }) => readAt !== null);
   const problem = useLightsState((state) => state.problem);
   // Read once, so that a new star moves nothing under the finger.
   const [firstId] = useState(useLights().store.getState().starredId);
 
   if (!wasRead) return problem ? null : <Placeholder title={t("lights.loading")} />;
-  if (lighting.lamps.length === 0)
+  if (lampIds.length === 0)
     return <Placeholder icon="bulb-outline" title={t("lights.none")} detail={t("lights.noneDetail")} />;
   return (
     <>
-      {sectionsOf(lighting, firstId).map((ids) => (
+      {sectionsOf(rooms, lampIds, firstId).map((ids) => (
         <Group key={ids[0]}>
           {ids.map((id) => (
             <LightRow key={id} id={id} />

@@ -89,8 +89,7 @@ export function applyChange(lighting: Lighting, id: string, change: LightChange)
 }
 
 /** Each room followed by its lamps, then the lamps in no room. A zone overlaps rooms, so it stands alone. */
-export function sectionsOf({ lamps, rooms }: Lighting, firstId: string | null): string[][] {
-  const lampIds = lamps.map((lamp) => lamp.id);
+export function sectionsOf(rooms: Room[], lampIds: string[], firstId: string | null): string[][] {
   const inRooms = rooms.map((room) => [
     room.id,
     ...lampIds.filter((id) => !room.isZone && room.lampIds.includes(id)),

@@ -10,6 +10,7 @@ export const lights: typeof english = {
   percent: "{{percent}} %",
   litCount: "{{lit}} von {{total}} an",
   cardDetail: "Licht · {{state}}",
+  roomDetail: "Raum · {{state}}",
   asOf: "{{state}} · Stand {{time}}",
   switch: "{{name}} schalten",
   brightness: "Helligkeit von {{name}}",

@@ -8,6 +8,7 @@ export const lights = {
   percent: "{{percent}}%",
   litCount: "{{lit}} of {{total}} on",
   cardDetail: "Lights · {{state}}",
+  roomDetail: "Room · {{state}}",
   asOf: "{{state}} · as of {{time}}",
   switch: "Switch {{name}}",
   brightness: "{{name}} brightness",
