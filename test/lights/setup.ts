@@ -13,19 +13,18 @@ export async function bridgeForTest(options) {
   return bridge;
 }
 
-export async function startLights({ relay = NO_COMPANION, device = {}, bridges = hueBridges(relay) } = {}) {
+export async function startLights({ device = {}, bridges = hueBridges(NO_COMPANION) } = {}) {
   const core = createTestCore(device);
   const lights = await openLights({ ...core, lanHosts: async () => ["127.0.0.1"] }, bridges);
   const named = (name) => lights.store.getState().targets.find((target) => target.name === name);
   return { core, lights, named, state: lights.store.getState };
 }
 
-export async function pairWith(bridge, options) {
-  const app = await startLights(options);
+export async function pairedLights() {
+  const bridge = await bridgeForTest();
+  const app = await startLights();
   bridge.isButtonPressed = true;
   await app.lights.pair(await app.lights.identify(bridge), patiently);
   bridge.isButtonPressed = false;
   return { ...app, bridge };
 }
-
-export const pairedLights = async () => pairWith(await bridgeForTest());
