@@ -42,8 +42,8 @@ export async function installServer() {
   }
 
   /** Give its accounts no Twitch channel: this server would dial the real Twitch. */
-  async function serve() {
-    const child = run([], {}, { buffer: { stdout: false } });
+  async function serve(settings = {}) {
+    const child = run([], settings, { buffer: { stdout: false } });
     const url = await new Promise((resolve, reject) => {
       createInterface(child.stdout).on(
         "line",
