@@ -17,7 +17,6 @@ export async function bundleServer({ websiteFolder, target }: { websiteFolder: s
     platform: "node",
     format: "esm",
     target: "node20",
-    keepNames: true,
     banner: { js: REQUIRE },
   });
   await writeFile(join(target, "package.json"), JSON.stringify({ private: true, type: "module", main }));
