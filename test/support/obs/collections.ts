@@ -17,8 +17,8 @@ export type TestCollection = CollectionPlan<TestInput>;
 export const TEST_CANVAS = { width: 1280, height: 720 };
 
 const DEVICES = {
-  desktop: soundInput("Desktop Audio", "anoisesrc=color=pink:amplitude=0.4,aformat=sample_fmts=s16"),
-  mic: soundInput("Shure SM7B", "sine=frequency=220,tremolo=f=1:d=0.9,volume=4"),
+  desktop1: soundInput("Desktop Audio", "anoisesrc=color=pink:amplitude=0.4,aformat=sample_fmts=s16"),
+  mic1: soundInput("Shure SM7B", "sine=frequency=220,tremolo=f=1:d=0.9,volume=4"),
 };
 
 const at = (source: string, x = 0, y = 0, rest: Partial<ItemPlan> = {}): ItemPlan => ({
@@ -100,11 +100,11 @@ function mainCollection(options: CollectionOptions): TestCollection {
   }
 
   const groups = [{ name: "Lower Third", items: [at("Name Text", 24, 14), at("Name Bar")] }];
-  return { ...DEVICES, name: "Main", program: "Starting Soon", scenes, groups, inputs };
+  return { devices: DEVICES, name: "Main", program: "Starting Soon", scenes, groups, inputs };
 }
 
 const podcastCollection = ({ canvas = TEST_CANVAS }: CollectionOptions): TestCollection => ({
-  ...DEVICES,
+  devices: DEVICES,
   name: "Podcast",
   program: "Intro",
   scenes: [

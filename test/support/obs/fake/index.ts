@@ -17,6 +17,8 @@ import { VERSIONS, type Version } from "./versions";
 
 const REMOVALS_TO_EXIT_MS = 200;
 const ONLY_IN_A_BATCH = 206;
+/** As the sample OBS, the fake runs for days. */
+const LONGEST_LOG = 50_000;
 
 interface FakeObsOptions extends ObsOptions {
   /** One loopback address. */
@@ -74,8 +76,7 @@ export async function startFakeObs(options: FakeObsOptions = {}) {
 
   function answer(request: BatchRequest, batch?: number) {
     const received = { type: request.requestType, data: { ...request.requestData }, at: Date.now(), batch };
-    // The sample OBS runs for days, and nobody reads its log.
-    if (!options.demo) requests.push(received);
+    if (requests.push(received) > LONGEST_LOG) requests.shift();
     if (isTearingDown()) hazards.push(received);
     const act = async () => {
       if (isGuarding()) refuse(Status.notReady);

@@ -16,8 +16,8 @@ export function createRemoval(world: World) {
   }
 
   function destroyIfUnused(source: Source) {
-    const { sources, scenes, mic, desktop } = world.collection;
-    if (source === mic || source === desktop || scenes.some((scene) => holds(scene, source))) return;
+    const { sources, scenes, devices } = world.collection;
+    if ([...scenes, ...devices.values()].some((user) => holds(user, source))) return;
     markRemoved(source);
     sources.delete(source.name);
     source.items.forEach((item) => destroyIfUnused(item.source));
@@ -39,9 +39,8 @@ export function createRemoval(world: World) {
   const renderShown = () => [world.aired.scene, world.preview].forEach((scene) => scene && render(scene));
 
   function removeSource(source: Source) {
-    const { collection } = world;
-    if (collection.mic === source) collection.mic = null;
-    if (collection.desktop === source) collection.desktop = null;
+    const { devices } = world.collection;
+    devices.forEach((device, slot) => device === source && devices.delete(slot));
     markRemoved(source);
     renderShown();
     destroyIfUnused(source);

@@ -42,7 +42,7 @@ function savedContainer(kind: string, { name, items, hiddenInMultiview }: SceneP
   };
 }
 
-const savedCollection = ({ name, program, scenes, groups, inputs, desktop, mic }: TestCollection) => ({
+const savedCollection = ({ name, program, scenes, groups, inputs, devices }: TestCollection) => ({
   name,
   current_scene: program,
   current_program_scene: program,
@@ -51,8 +51,8 @@ const savedCollection = ({ name, program, scenes, groups, inputs, desktop, mic }
   scene_order: scenes.map((scene) => ({ name: scene.name })),
   sources: [...inputs.map(savedInput), ...scenes.map((scene) => savedContainer("scene", scene))],
   groups: groups.map((group) => savedContainer("group", group)),
-  DesktopAudioDevice1: savedInput(desktop),
-  AuxAudioDevice1: savedInput(mic),
+  DesktopAudioDevice1: savedInput(devices.desktop1),
+  AuxAudioDevice1: savedInput(devices.mic1),
 });
 
 const ini = (sections: Record<string, Record<string, string | number | boolean>>) =>
