@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createSweeper } from "../../src/shared/lan/sweeper";
 import { sleep } from "../../src/shared/waiting";
@@ -7,6 +8,8 @@ const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 const silence = () => new Promise(() => {});
 const refusal = () => Promise.reject(new Error("refused"));
 
+// Every probe under way listens for the end of its sweep.
+setMaxListeners(64);
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 

@@ -1,16 +1,16 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import { space } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { Group } from "../../components/Group";
-import type { FoundObs } from "./discovery";
+import type { FoundObs, Move } from "./discovery";
 import { BLANK_ENTRY, entryOf, type Entry } from "./entry";
 import { EntryFields } from "./EntryFields";
 import { FailureNotice } from "./FailureNotice";
 import { FoundGroup } from "./FoundGroup";
 import { useConnectedId, useDiscovery, useSavedConnections } from "./hooks";
-import { MoveOffer } from "./MoveOffer";
+import { MoveQuestion } from "./MoveOffer";
 import { savedAt, type ObsAddress } from "./savedConnections";
 import { SavedGroup } from "./SavedGroup";
 import { ScanButton } from "./ScanButton";
@@ -28,6 +28,7 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
   const { start, attemptFrom, clearFailure } = useConnecting(onConnected);
   const form = useEntryForm(BLANK_ENTRY, clearFailure);
   const passwordRef = useRef<TextInput>(null);
+  const [offered, setOffered] = useState<Move | null>(null);
 
   function askForPassword(at: ObsAddress) {
     const { address, port } = entryOf({ address: at, password: "" });
@@ -35,20 +36,29 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
     passwordRef.current?.focus();
   }
 
-  function choose(origin: Origin, address: ObsAddress) {
+  function choose(origin: Origin, address: ObsAddress, movedId?: string) {
     if (savedAt(saved, address)?.id === connectedId) return onConnected();
-    start(origin, { address }, (failure) => failure === "authentication" && askForPassword(address));
+    start(origin, { address, movedId }, (failure) => failure === "authentication" && askForPassword(address));
   }
 
   function chooseFound({ address, needsPassword }: FoundObs) {
+    if (discovery.move?.to.address === address) return setOffered(discovery.move);
     if (!needsPassword || savedAt(saved, address)) return choose("found", address);
     clearFailure();
     askForPassword(address);
   }
 
+  function answerMove({ connection, to }: Move, isSamePc: boolean) {
+    setOffered(null);
+    if (isSamePc) choose("found", to.address, connection.id);
+    else askForPassword(to.address);
+  }
+
   function submit(scanned?: Entry) {
     const credentials = form.read(scanned);
-    if (credentials) start("form", credentials);
+    if (!credentials) return;
+    Keyboard.dismiss();
+    start("form", credentials);
   }
 
   // Wherever the attempt began, a refused password is put right in the form.
@@ -67,7 +77,6 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
       <View style={styles.section}>
         <FoundGroup discovery={discovery} attempt={attemptFrom("found")} onChoose={chooseFound} />
         {failureFrom("found")}
-        <MoveOffer discovery={discovery} onMoved={onConnected} />
       </View>
       <Group padded title={t("connections.form.title")}>
         <EntryFields
@@ -84,6 +93,7 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
         />
         <ScanButton onScanned={submit} />
       </Group>
+      {offered && <MoveQuestion move={offered} onAnswer={(isSamePc) => answerMove(offered, isSamePc)} />}
     </>
   );
 }

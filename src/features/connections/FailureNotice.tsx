@@ -7,7 +7,7 @@ import type { Attempt } from "./useConnecting";
 interface FailureNoticeProps {
   attempt: Attempt | null;
   /** What the search learned of the network, which may be the real cause. */
-  network: Discovery["status"];
+  network?: Discovery["status"];
 }
 
 export function FailureNotice({ attempt, network }: FailureNoticeProps) {

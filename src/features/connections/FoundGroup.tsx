@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "../../components/Button";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../app/theme";
+import { Button } from "../../components/Button";
 import { Group } from "../../components/Group";
 import { LanTrouble } from "../../components/LanTrouble";
-import { Row } from "../../components/Row";
 import { formatAddress, isSameAddress } from "../../shared/lan/address";
 import { AdviceRow } from "./AdviceRow";
 import type { FoundObs } from "./discovery";
@@ -19,12 +20,18 @@ interface FoundGroupProps {
   onChoose: (hit: FoundObs) => void;
 }
 
-export function FoundGroup({ discovery: { status, hits, again }, attempt, onChoose }: FoundGroupProps) {
+export function FoundGroup({ discovery: { status, hits, move, again }, attempt, onChoose }: FoundGroupProps) {
   const { t } = useTranslation();
   const saved = useSavedConnections();
   const connectedId = useConnectedId();
   const [isHelping, setHelping] = useState(false);
   const isSearching = status === "searching";
+
+  function noteOnStranger(hit: FoundObs) {
+    if (move?.to === hit) return t("connections.move.question", { name: move.connection.name });
+    return hit.needsPassword ? t("connections.found.locked") : undefined;
+  }
+
   return (
     <>
       <LanTrouble status={status} />
@@ -36,7 +43,7 @@ export function FoundGroup({ discovery: { status, hits, again }, attempt, onChoo
               key={formatAddress(hit.address)}
               name={hit.pcName ?? known?.name ?? UNNAMED_OBS}
               address={hit.address}
-              note={hit.needsPassword && !known ? t("connections.found.locked") : undefined}
+              note={known ? undefined : noteOnStranger(hit)}
               isConnected={known?.id === connectedId}
               isBusy={attempt?.failure === null && isSameAddress(attempt.address, hit.address)}
               onPress={() => onChoose(hit)}
@@ -52,26 +59,27 @@ export function FoundGroup({ discovery: { status, hits, again }, attempt, onChoo
             detail={t("connections.found.advice")}
           />
         )}
-        <Row
-          icon="help-buoy-outline"
-          iconColor="quiet"
-          title={t("connections.help.title")}
-          onPress={() => setHelping(true)}
-          trailing={
-            isSearching ? (
-              <RowSpinner />
-            ) : (
-              <IconButton
-                icon="refresh"
-                color="accent"
-                label={t("connections.found.again")}
-                onPress={again}
-              />
-            )
-          }
-        />
+        <View style={styles.actions}>
+          <Button
+            kind="plain"
+            icon="refresh"
+            label={t("connections.found.again")}
+            busy={isSearching}
+            onPress={again}
+          />
+          <Button
+            kind="plain"
+            icon="help-circle-outline"
+            label={t("connections.help.open")}
+            onPress={() => setHelping(true)}
+          />
+        </View>
       </Group>
       {isHelping && <HelpSheet onClose={() => setHelping(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", padding: space.xs },
+});

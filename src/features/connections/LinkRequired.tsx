@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useRoutes } from "../../app/navigation/routes";
 import { space, useColors } from "../../app/theme";
 import { Button } from "../../components/Button";
@@ -15,6 +15,7 @@ import { MoveOffer } from "./MoveOffer";
 import { useStoppedLink } from "./useStoppedLink";
 
 const EMBLEM_SIZE = 64;
+const ROOM_FOR_CONTENT = 520;
 
 interface StageProps {
   /** Without an icon it shows a spinner. */
@@ -26,8 +27,10 @@ interface StageProps {
 
 function Stage({ icon, title, detail, children }: StageProps) {
   const colors = useColors();
+  // Not centred by its content, or a notice that comes late would move the buttons.
+  const paddingTop = Math.max(space.xl, (useWindowDimensions().height - ROOM_FOR_CONTENT) / 2);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.stage}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.stage, { paddingTop }]}>
       {icon ? (
         <IconWell name={icon} size={EMBLEM_SIZE} />
       ) : (
@@ -48,11 +51,11 @@ function Stage({ icon, title, detail, children }: StageProps) {
 
 /** Looks for the reason on the network: no Wi-Fi, no permission, or a PC with a new address. */
 function Diagnosis() {
-  const discovery = useDiscovery();
+  const { status, move } = useDiscovery();
   return (
     <>
-      <LanTrouble status={discovery.status} />
-      <MoveOffer discovery={discovery} />
+      <LanTrouble status={status} />
+      {move && <MoveOffer move={move} />}
     </>
   );
 }
@@ -106,9 +109,9 @@ function LinkMissing() {
         isOutdated ? t("connections.failures.outdated.detail") : t("connections.link.silentDetail", names)
       }
     >
-      {isFocused && <Diagnosis />}
       <Button label={t("connections.link.retry")} onPress={retryNow} />
       {elsewhere}
+      {isFocused && <Diagnosis />}
     </Stage>
   );
 }
@@ -119,7 +122,7 @@ export function LinkRequired({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.lg, padding: space.xl },
+  stage: { alignItems: "center", gap: space.lg, padding: space.xl },
   spinner: { height: EMBLEM_SIZE },
   column: { width: "100%", maxWidth: 380, gap: space.sm },
 });

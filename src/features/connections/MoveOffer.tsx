@@ -1,36 +1,41 @@
 import { useTranslation } from "react-i18next";
+import { Confirmation } from "../../components/Confirmation";
 import { Notice } from "../../components/Notice";
+import type { Move } from "./discovery";
 import { FailureNotice } from "./FailureNotice";
-import type { Discovery } from "./hooks";
 import { useConnecting } from "./useConnecting";
 
-interface MoveOfferProps {
-  discovery: Discovery;
-  onMoved?: () => void;
+function useMoveWords({ connection, to }: Move) {
+  const { t } = useTranslation();
+  const names = { name: connection.name, from: connection.address.host, to: to.address.host };
+  return {
+    title: t("connections.move.title", names),
+    detail: t("connections.move.detail", names),
+    confirmLabel: t("connections.move.accept", names),
+    cancelLabel: t("connections.move.decline"),
+  };
 }
 
-/** The one place where a saved password goes to a new address, and only on a tap. */
-export function MoveOffer({ discovery: { move, status }, onMoved }: MoveOfferProps) {
-  const { t } = useTranslation();
-  const { start, attemptFrom } = useConnecting(onMoved);
-  if (!move) return null;
-  const { connection, to } = move;
+/** A saved password goes to a new address only through this question or the offer below. */
+export function MoveQuestion({ move, onAnswer }: { move: Move; onAnswer: (isSamePc: boolean) => void }) {
+  return (
+    <Confirmation {...useMoveWords(move)} onConfirm={() => onAnswer(true)} onCancel={() => onAnswer(false)} />
+  );
+}
+
+export function MoveOffer({ move }: { move: Move }) {
+  const { title, detail, confirmLabel } = useMoveWords(move);
+  const { start, attemptFrom } = useConnecting();
   const attempt = attemptFrom("move");
-  const names = { name: connection.name, from: connection.address.host, to: to.address.host };
   const action = {
-    label: t("connections.move.accept", names),
+    label: confirmLabel,
     busy: attempt?.failure === null,
-    onPress: () => start("move", { address: to.address, movedId: connection.id }),
+    onPress: () => start("move", { address: move.to.address, movedId: move.connection.id }),
   };
   return (
     <>
-      <Notice
-        icon="swap-horizontal"
-        title={t("connections.move.title", names)}
-        detail={t("connections.move.detail", names)}
-        action={action}
-      />
-      <FailureNotice attempt={attempt} network={status} />
+      <Notice icon="swap-horizontal" title={title} detail={detail} action={action} />
+      <FailureNotice attempt={attempt} />
     </>
   );
 }

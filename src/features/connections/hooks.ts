@@ -23,8 +23,7 @@ export function useDiscovery() {
   const saved = useSavedConnections();
   const connectedId = useConnectedId();
   const found = useSweep(lanHosts, search());
-  // Only a finished sweep shows that a saved PC is missing.
-  return { ...found, move: found.status === "done" ? suggestMove(saved, found.hits, connectedId) : null };
+  return { ...found, move: suggestMove(saved, found.hits, connectedId) };
 }
 
 export type Discovery = ReturnType<typeof useDiscovery>;

@@ -23,6 +23,7 @@ export const connections: typeof english = {
     locked: "Mit Passwort",
   },
   help: {
+    open: "Hilfe",
     title: "PC nicht dabei?",
     server: {
       title: "Server einschalten",
@@ -61,7 +62,9 @@ export const connections: typeof english = {
     title: "Ist {{name}} umgezogen?",
     detail:
       "Unter {{from}} antwortet nichts, aber unter {{to}} läuft ein OBS. Beim Umziehen bleiben deine Pins, und das gespeicherte Passwort wird dort verwendet. Tu das nur, wenn es dein PC ist.",
+    question: "Ist das {{name}}?",
     accept: "Zu {{to}} umziehen",
+    decline: "Das ist ein anderer PC",
   },
   form: {
     title: "Selbst eingeben",

@@ -21,6 +21,7 @@ export const connections = {
     locked: "Needs a password",
   },
   help: {
+    open: "Help",
     title: "PC not listed?",
     server: {
       title: "Turn the server on",
@@ -57,8 +58,10 @@ export const connections = {
   move: {
     title: "Has {{name}} moved?",
     detail:
-      "It is not at {{from}}, but an OBS answers at {{to}}. Moving keeps your pins and uses the saved password there, so only do it if that PC is yours.",
+      "It has not answered at {{from}}, but an OBS has at {{to}}. Moving keeps your pins and uses the saved password there, so only do it if that PC is yours.",
+    question: "Is this {{name}}?",
     accept: "Move to {{to}}",
+    decline: "It is another PC",
   },
   form: {
     title: "Enter details",

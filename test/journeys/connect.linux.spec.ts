@@ -1,0 +1,54 @@
+import { randomUUID } from "node:crypto";
+import { LOOPBACK_SUBNET, startSilentSubnet } from "../lan/silentSubnet";
+import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
+import { expect } from "../support/journey";
+import { startFakeObs, startRealObs } from "../support/obs";
+import { button, connectLoseAndRecover, expectConnected, rowOf, test } from "./connectChecks";
+
+test("finds real OBS, connects, outlasts a restart and a freeze, and returns at launch", async ({ page, keep }) => {
+  test.slow();
+  const obs = keep(await startRealObs({ password: `p#ss 100% ${randomUUID()}` }));
+  await connectLoseAndRecover(page, obs);
+  obs.freeze();
+  await expect(page.getByTestId("link-banner")).toContainText("Reconnecting…").finally(obs.thaw);
+  await expectConnected(page);
+});
+
+test("no Wi-Fi and a blocked network are explained, then OBS is found among silent hosts", async ({ page, keep }) => {
+  const absent = keep(await startFakeObs());
+  await absent.quit();
+  await openConnect(page, absent, { lanHosts: "" });
+  await expect(page.getByText("Not on Wi-Fi")).toBeVisible();
+
+  await setDevOptions(page, { lanHosts: LOOPBACK_SUBNET.slice(0, 32).join() });
+  // On a busy machine a refusal can come late enough to pass for silence.
+  await expect(async () => {
+    await button(page, "Search again").tap();
+    await expect(button(page, "Open Settings")).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  await submitConnectForm(page, absent);
+  await expect(page.getByRole("alert")).toContainText("local network permission is probably denied");
+
+  const { obs } = keep(await startSilentSubnet(254));
+  await setDevOptions(page, { lanHosts: LOOPBACK_SUBNET.join(), obsPorts: String(obs.port) });
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await rowOf(page, obs).tap();
+  await expectConnected(page);
+});
+
+test("a PC with a new address gets its password only once the user agrees", async ({ page, keep }) => {
+  const [oldHost, newHost] = LOOPBACK_SUBNET;
+  const before = keep(await startFakeObs({ host: oldHost, password: "secret" }));
+  await connectThroughForm(page, before, { lanHosts: `${oldHost},${newHost}` });
+  await before.quit();
+  const after = keep(await startFakeObs({ host: newHost, port: before.port, password: "secret" }));
+
+  await page.reload();
+  await expect(page.getByText("Has OBS Studio moved?")).toBeVisible();
+  expect(after.logins).toEqual([]);
+  await button(page, `Move to ${newHost}`).tap();
+  await expectConnected(page);
+  await page.reload();
+  await expectConnected(page);
+  expect(after.logins).toEqual([true, true]);
+});
