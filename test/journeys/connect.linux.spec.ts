@@ -3,9 +3,12 @@ import { LOOPBACK_SUBNET, startSilentSubnet } from "../lan/silentSubnet";
 import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
 import { expect } from "../support/journey";
 import { startFakeObs, startRealObs } from "../support/obs";
-import { button, connectLoseAndRecover, expectConnected, rowOf, test } from "./connectChecks";
+import { button, connectLoseAndRecover, expectConnected, field, rowOf, test } from "./connectChecks";
 
-test("finds real OBS, connects, outlasts a restart and a freeze, and returns at launch", async ({ page, keep }) => {
+test("finds real OBS, connects, outlasts a restart and a freeze, and returns at launch", async ({
+  page,
+  keep,
+}) => {
   test.slow();
   const obs = keep(await startRealObs({ password: `p#ss 100% ${randomUUID()}` }));
   await connectLoseAndRecover(page, obs);
@@ -14,7 +17,10 @@ test("finds real OBS, connects, outlasts a restart and a freeze, and returns at 
   await expectConnected(page);
 });
 
-test("no Wi-Fi and a blocked network are explained, then OBS is found among silent hosts", async ({ page, keep }) => {
+test("no Wi-Fi and a blocked network are explained, then OBS is found among silent hosts", async ({
+  page,
+  keep,
+}) => {
   const absent = keep(await startFakeObs());
   await absent.quit();
   await openConnect(page, absent, { lanHosts: "" });
@@ -48,7 +54,17 @@ test("a PC with a new address gets its password only once the user agrees", asyn
   expect(after.logins).toEqual([]);
   await button(page, `Move to ${newHost}`).tap();
   await expectConnected(page);
-  await page.reload();
+  expect(after.logins).toEqual([true]);
+
+  await after.quit();
+  await before.restart();
+  await page.getByTestId("connection-title").tap();
+  await rowOf(page, before).tap();
+  await button(page, "It is another PC").tap();
+  await expect(field(page, "Address")).toHaveValue(oldHost);
+  await expect(field(page, "Password")).toBeEmpty();
+  await rowOf(page, before).tap();
+  await button(page, `Move to ${oldHost}`).tap();
   await expectConnected(page);
-  expect(after.logins).toEqual([true, true]);
+  expect(before.logins).toEqual([true, true]);
 });

@@ -13,7 +13,8 @@ export const test = journey.extend({
 export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 export const rowOf = (page, obs) => page.getByRole("button", { name: `, ${obs.host}:${obs.port}` });
-export const expectConnected = (page) => expect(page.getByRole("button", { name: /, Connected$/ })).toBeVisible();
+export const expectConnected = (page) =>
+  expect(page.getByRole("button", { name: /, Connected$/ })).toBeVisible();
 
 /** The story that holds for the fake and for real OBS alike. */
 export async function connectLoseAndRecover(page, obs) {
