@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { WebSocketServer } from "ws";
+import { createStore } from "zustand/vanilla";
 import { launch, startPc } from "./rig";
 
 const reasonOf = (attempt) => attempt.then(() => "connected").catch((error) => error.reason);
@@ -104,4 +105,14 @@ test("after a kick the link waits until it is resumed", async () => {
   expect([await app.reaches("stopped"), app.link().failure]).toEqual([true, "kicked"]);
   await app.resume(app.link().targetId);
   expect(await app.reaches("ready")).toBe(true);
+});
+
+test("a device that reports no internet still connects, commands and reconnects", async () => {
+  const pc = await startPc();
+  const app = await launch({ online: createStore(() => false) });
+  await app.connect({ address: pc.address });
+  pc.drop();
+  expect([await app.reaches("reconnecting"), await app.reaches("ready")]).toEqual([true, true]);
+  await app.request("SetCurrentProgramScene", { sceneName: "Gameplay" });
+  expect(pc.received("SetCurrentProgramScene")).toEqual([{ sceneName: "Gameplay" }]);
 });

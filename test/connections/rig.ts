@@ -30,6 +30,7 @@ export async function launch({ pcName = null, ...device } = {}) {
     ...connections,
     core,
     link: obs.store.getState,
+    request: obs.request,
     saved: () => connections.store.getState().connections,
     reaches: (status) => until(obs.store, (link) => link.status === status, 20_000),
     async relaunch() {

@@ -35,7 +35,7 @@ test("no Wi-Fi and a blocked network are explained, then OBS is found among sile
   await submitConnectForm(page, absent);
   await expect(page.getByRole("alert")).toContainText("local network permission is probably denied");
 
-  const { obs } = keep(await startSilentSubnet(254));
+  const { obs } = keep(await startSilentSubnet(254, absent.port));
   await setDevOptions(page, { lanHosts: LOOPBACK_SUBNET.join(), obsPorts: String(obs.port) });
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await rowOf(page, obs).tap();

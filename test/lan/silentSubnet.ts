@@ -5,8 +5,8 @@ import { startFakeObs } from "../support/obs";
 export const LOOPBACK_SUBNET = Array.from({ length: 254 }, (_, index) => `127.44.55.${index + 1}`);
 
 /** A loopback /24 with one OBS. Its other hosts never answer, like PCs behind a firewall. Linux only. */
-export async function startSilentSubnet(obsPlace: number) {
-  const obs = await startFakeObs({ host: LOOPBACK_SUBNET[obsPlace - 1] });
+export async function startSilentSubnet(obsPlace: number, port = 0) {
+  const obs = await startFakeObs({ host: LOOPBACK_SUBNET[obsPlace - 1], port });
   const sockets = new Set();
   const keepWaiting = (socket) => sockets.add(socket.on("error", () => {}).resume());
   const servers = LOOPBACK_SUBNET.filter((host) => host !== obs.host).map((host) =>

@@ -8,6 +8,7 @@ import { Button } from "../../components/Button";
 import { IconWell, type IconName } from "../../components/Icon";
 import { Label } from "../../components/Label";
 import { LanTrouble } from "../../components/LanTrouble";
+import { Page } from "../../components/Page";
 import { formatAddress } from "../../shared/lan/address";
 import { useLink, useObs } from "../obs";
 import { useDiscovery, useTargetConnection } from "./hooks";
@@ -118,7 +119,13 @@ function LinkMissing() {
 
 /** Its children once there is state from OBS to show, current or last known. */
 export function LinkRequired({ children }: { children: ReactNode }) {
-  return useLink((link) => link.loaded) ? children : <LinkMissing />;
+  const isLoaded = useLink((link) => link.loaded);
+  if (isLoaded) return children;
+  return (
+    <Page fixed edges={["top", "left", "right"]}>
+      <LinkMissing />
+    </Page>
+  );
 }
 
 const styles = StyleSheet.create({
