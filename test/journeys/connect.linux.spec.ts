@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { LOOPBACK_SUBNET, startSilentSubnet } from "../lan/silentSubnet";
 import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
-import { expect } from "../support/journey";
+import { button, expect, field, test } from "../support/journey";
 import { startFakeObs, startRealObs } from "../support/obs";
-import { button, connectLoseAndRecover, expectConnected, field, rowOf, test } from "./connectChecks";
+import { connectLoseAndRecover, expectConnected, rowOf } from "./connectChecks";
 
 test("finds real OBS, connects, outlasts a restart and a freeze, and returns at launch", async ({
   page,

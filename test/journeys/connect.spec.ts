@@ -1,7 +1,7 @@
 import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
-import { expect } from "../support/journey";
+import { button, expect, field, test } from "../support/journey";
 import { startFakeObs } from "../support/obs";
-import { button, connectLoseAndRecover, expectConnected, field, rowOf, test } from "./connectChecks";
+import { connectLoseAndRecover, expectConnected, rowOf } from "./connectChecks";
 
 test("finds OBS, connects, outlasts a restart and returns at launch", async ({ page, keep }) => {
   const obs = keep(await startFakeObs({ password: "p#ss 100%" }));

@@ -1,17 +1,6 @@
 import { openConnect, submitConnectForm } from "../support/connect";
-import { test as journey, expect } from "../support/journey";
+import { button, expect, field, test } from "../support/journey";
 
-/** `keep(await startSomething())` stops it when the test ends, however it ends. */
-export const test = journey.extend({
-  keep: async ({}, use) => {
-    const kept = [];
-    await use((running) => (kept.push(running), running));
-    await Promise.all(kept.map((running) => running.stop()));
-  },
-});
-
-export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
-export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 export const rowOf = (page, obs) => page.getByRole("button", { name: `, ${obs.host}:${obs.port}` });
 export const expectConnected = (page) =>
   expect(page.getByRole("button", { name: /, Connected$/ })).toBeVisible();

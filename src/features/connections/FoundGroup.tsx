@@ -10,7 +10,7 @@ import { AdviceRow } from "./AdviceRow";
 import type { FoundObs } from "./discovery";
 import { HelpSheet } from "./HelpSheet";
 import { useConnectedId, useSavedConnections, type Discovery } from "./hooks";
-import { ObsRow, RowSpinner } from "./ObsRow";
+import { ObsRow } from "./ObsRow";
 import { savedAt, UNNAMED_OBS } from "./savedConnections";
 import type { Attempt } from "./useConnecting";
 

@@ -5,7 +5,7 @@ import { TOUCH_SIZE, useColors } from "../../app/theme";
 import { Row } from "../../components/Row";
 import { formatAddress, type LanAddress } from "../../shared/lan/address";
 
-export function RowSpinner() {
+function RowSpinner() {
   return <ActivityIndicator aria-hidden color={useColors().accent} style={styles.spinner} />;
 }
 

@@ -8,7 +8,7 @@ export {
 } from "./errors";
 export { ObsContext, useLink, useObs, useObsReady } from "./hooks";
 export { createObsLink, type ObsLink } from "./link";
-export type { LinkState, ObsTarget } from "./linkState";
+export type { LinkState } from "./linkState";
 export * from "./protocol";
 export { createRereader } from "./rereading";
 export { dialObs } from "./socket";
