@@ -21,6 +21,7 @@ function start() {
       heard: [],
       stdin: Object.assign(new EventEmitter(), { write: (line) => child.heard.push(JSON.parse(line)) }),
       stdout: new PassThrough(),
+      stderr: new PassThrough(),
       kill: vi.fn(),
       say(message) {
         child.stdout.write(`${JSON.stringify(message)}\r\n`);

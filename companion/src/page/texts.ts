@@ -83,6 +83,6 @@ const de: Texts = {
   independent: "Scenelamp ist unabhängig und nicht mit OBS oder Twitch verbunden.",
 };
 
-/** Takes an Accept-Language header or a locale, and goes by the first of our languages in it. */
+/** Takes an Accept-Language header, and goes by the first of our languages in it. */
 export const textsFor = (languages = "") =>
   /(?:^|,)\s*(de|en)\b/i.exec(languages)?.[1]?.toLowerCase() === "de" ? de : en;

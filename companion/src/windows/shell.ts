@@ -1,7 +1,6 @@
-import { spawn, type ChildProcessByStdio } from "node:child_process";
+import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { win32 } from "node:path";
 import { createInterface } from "node:readline";
-import type { Readable, Writable } from "node:stream";
 import type { RefusalReason } from "@scenelamp/contract/companion";
 import { z } from "zod";
 import { Refusal } from "../refusal";
@@ -9,7 +8,7 @@ import { Refusal } from "../refusal";
 /** Starting PowerShell is costly, and the PC is busy streaming. */
 const REST_AFTER_FAILED_START_MS = 30_000;
 
-export type StartScript = (script: string) => ChildProcessByStdio<Writable, Readable, null>;
+export type StartScript = (script: string) => ChildProcessWithoutNullStreams;
 
 /** Windows PowerShell 5.1 by its full path: later versions cannot load the Windows Runtime. */
 export const startPowerShell: StartScript = (script) =>
@@ -24,7 +23,7 @@ export const startPowerShell: StartScript = (script) =>
       "-EncodedCommand",
       Buffer.from(script, "utf16le").toString("base64"),
     ],
-    { stdio: ["pipe", "pipe", "inherit"], windowsHide: true },
+    { windowsHide: true },
   );
 
 const lineSchema = z
@@ -84,6 +83,7 @@ export function createShell({ start, script, timeoutMs, unavailable, onEnded, on
       close();
     }
     started.on("error", lose).on("close", lose).stdin.on("error", lose);
+    started.stderr.on("data", (complaint: Buffer) => process.stderr.write(complaint));
     createInterface(started.stdout).on("line", (text) => child === started && hear(parseLine(text)));
   }
 

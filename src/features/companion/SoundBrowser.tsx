@@ -101,7 +101,7 @@ export function SoundBrowser({ onPick, onClose }: SoundBrowserProps) {
 
   return (
     <Sheet
-      roomy
+      roomy="tall"
       title={t("companion.browser.title")}
       subtitle={[pc?.name, ...trail.map(({ title }) => title)].join(" › ")}
       onClose={onClose}

@@ -54,7 +54,7 @@ export function StopSoundsButton() {
   return (
     <Button
       kind={isSounding ? "danger" : "secondary"}
-      icon={isSounding ? "stop" : "stop-outline"}
+      icon={isSounding ? "stop-circle" : "stop-circle-outline"}
       label={t("companion.sounds.stopAll")}
       disabled={useCompanionHint() !== null}
       onPress={stopSounds}

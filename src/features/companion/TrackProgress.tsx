@@ -7,7 +7,8 @@ import { Label } from "../../components/Label";
 import { useCompanion } from "./hooks";
 
 const TICK_MS = 250;
-const UNKNOWN_TIME = "–:––";
+/** Holds the line's height, so that the buttons below stay put. */
+const NO_TIME = "\u00a0";
 
 function clock(milliseconds: number) {
   const seconds = Math.floor(milliseconds / 1000);
@@ -54,7 +55,7 @@ export function ProgressWithTimes() {
       <View style={styles.times}>
         {[progress?.positionMs, progress?.durationMs].map((time, side) => (
           <Label key={side} size="caption" color="quiet" tabular>
-            {time === undefined ? UNKNOWN_TIME : clock(time)}
+            {time === undefined ? NO_TIME : clock(time)}
           </Label>
         ))}
       </View>

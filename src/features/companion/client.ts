@@ -52,10 +52,7 @@ export function lanCompanion(
       .catch(() => Promise.reject(new CompanionFailure("unreachable")));
 
     if (status >= 300)
-      throw new CompanionFailure(refusalSchema.safeParse(body).data?.error ?? "strangeAnswer", {
-        status,
-        body,
-      });
+      throw new CompanionFailure(refusalSchema.safeParse(body).data?.error ?? "strangeAnswer");
     const answer = schema.safeParse(body);
     if (!answer.success) throw new CompanionFailure("strangeAnswer");
     return answer.data;

@@ -1,13 +1,9 @@
 import type { RefusalReason } from "@scenelamp/contract/companion";
 
-export type FailureReason = RefusalReason | "unreachable" | "strangeAnswer";
+type FailureReason = RefusalReason | "unreachable" | "strangeAnswer";
 
 export class CompanionFailure extends Error {
-  constructor(
-    readonly reason: FailureReason,
-    /** What the companion answered, if it did. */
-    readonly answer?: { status: number; body: unknown },
-  ) {
+  constructor(readonly reason: FailureReason) {
     super(`The companion call failed: ${reason}`);
   }
 }
