@@ -31,6 +31,13 @@ test("the pairing outlasts a restart of the app, with its secret in the keychain
   await soon(restarted.status).toBe("ready");
 });
 
+test("an unreadable keychain asks for a new pairing instead of stopping the app", async () => {
+  const { app } = await startPaired();
+  const secrets = { get: vi.fn().mockRejectedValue(new Error("Could not decrypt")) };
+  const restarted = await startCompanionApp({ core: createTestCore({ storage: app.core.storage, secrets }) });
+  expect(restarted.store.getState()).toMatchObject({ status: "unpaired", pc: { name: "Studio PC" } });
+});
+
 test("unpairing forgets the secret and leaves the PC's list", async () => {
   const { pc, app } = await startPaired();
   expect(await pc.page()).toContain("Kitchen tablet");

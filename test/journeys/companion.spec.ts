@@ -58,7 +58,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   const pc = keep(await startCompanion());
   const gateway = keep(await startCompanionGateway(pc));
   await connectThroughForm(page, keep(await startFakeObs()), { companion: String(gateway.port) });
-  await button(page, "Settings").click();
+  await page.getByRole("tab", { name: "Settings" }).click();
 
   await button(page, "Pair a PC").click();
   await field(page, "PC address").fill("127.0.0.300");
@@ -86,7 +86,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
     await button(page, "Save").click();
   }
   await page.getByLabel(/back$/i).last().click();
-  await button(page, "Studio").click();
+  await page.getByRole("tab", { name: "Studio" }).click();
   await button(page.getByTestId("links-card"), "Open Bracket on the PC").click();
   await expect.poll(() => pc.desktop.opened).toEqual(["https://example.com/Bracket"]);
 
@@ -100,7 +100,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   await expect(button(page, "Open on the PC")).toBeEnabled();
   await button(topSheet(page), "Close").last().click();
 
-  await button(page, "Settings").click();
+  await page.getByRole("tab", { name: "Settings" }).click();
   await button(page, "Unpair PC").click();
   await button(page, "Unpair").click();
   await expect.poll(pc.page).toContain("No device is paired yet.");

@@ -41,7 +41,8 @@ export async function restorePairing(needs: Core & CompanionServices, link: PcLi
   }
 
   const { pc } = (await openRecord(needs, PC_RECORD)).getState();
-  const secret = pc && (await secrets.get(SECRET_KEY));
+  // A keychain that cannot be read must not keep the app from controlling OBS.
+  const secret = pc && (await secrets.get(SECRET_KEY).catch(() => null));
   link.attach(pc, pc && secret ? companionAt(pc, secret) : null);
 
   return { pair, unpair };
