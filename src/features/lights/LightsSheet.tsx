@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 import { Group } from "../../components/Group";
@@ -11,6 +11,9 @@ import { sectionsOf } from "./lighting";
 import { LightRow } from "./LightRow";
 import { PairingSheet } from "./PairingSheet";
 
+/** Enough to fill the sheet. The rest of a large home is drawn once it is open. */
+const SECTIONS_AT_ONCE = 3;
+
 function LightList() {
   const { t } = useTranslation();
   const rooms = useLightsState(({ lighting }) => lighting.rooms);
@@ -19,13 +22,15 @@ function LightList() {
   const problem = useLightsState((state) => state.problem);
   // Read once, so that a new star moves nothing under the finger.
   const [firstId] = useState(useLights().store.getState().starredId);
+  const sectionCount = useDeferredValue(Infinity, SECTIONS_AT_ONCE);
+  const sections = sectionsOf(rooms, lampIds, firstId).slice(0, sectionCount);
 
   if (!wasRead) return problem ? null : <Placeholder title={t("lights.loading")} />;
   if (lampIds.length === 0)
     return <Placeholder icon="bulb-outline" title={t("lights.none")} detail={t("lights.noneDetail")} />;
   return (
     <>
-      {sectionsOf(rooms, lampIds, firstId).map((ids) => (
+      {sections.map((ids) => (
         <Group key={ids[0]}>
           {ids.map((id) => (
             <LightRow key={id} id={id} />
