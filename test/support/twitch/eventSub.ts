@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { failure } from "./oauth";
+import { nextStamp } from "./stamps";
 import { idOf, STREAMER } from "./users";
 
 const KEEPALIVE_SECONDS = 10;
@@ -84,7 +85,7 @@ export function createEventSub(socketUrl) {
           user_id: idOf(login),
           user_login: login,
           user_name: login,
-          followed_at: new Date().toISOString(),
+          followed_at: new Date(nextStamp()).toISOString(),
         };
         followers.unshift(follower);
         const event = {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { nextStamp } from "./stamps";
 import { channelWithId, idOf, STREAMER } from "./users";
 
 const HOST = "tmi.twitch.tv";
@@ -12,7 +13,6 @@ const tagged = (tags) =>
 /** Twitch's IRC over WebSocket, as an anonymous reader meets it. */
 export function createIrc() {
   const readers = new Map();
-  let lastStamp = 0;
   let joins = 0;
 
   function accept(socket) {
@@ -54,8 +54,7 @@ export function createIrc() {
   }
 
   function broadcast(from, command, text, { channel = STREAMER, ...tags }) {
-    lastStamp = Math.max(Date.now(), lastStamp + 1);
-    const allTags = tagged({ "room-id": idOf(channel), "tmi-sent-ts": lastStamp, ...tags });
+    const allTags = tagged({ "room-id": idOf(channel), "tmi-sent-ts": nextStamp(), ...tags });
     const line = `${allTags} :${from} ${command} #${channel}${text ? ` :${text}` : ""}\r\n`;
     for (const [socket, joined] of readers) if (joined === channel) socket.send(line);
     return tags.id;
