@@ -1,6 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { PHONE } from "../support/browser";
-import { test as journey, expect } from "../support/journey";
+import { button, expect, field, test as journey } from "../support/journey";
 import { startFakeObs } from "../support/obs";
 import { touchDown } from "../support/touch";
 import { STREAMER } from "../support/twitch";
@@ -8,14 +8,13 @@ import { openAsStreamer } from "../support/twitch/chatPage";
 import { startChatServer } from "../support/twitch/chatServer";
 
 const test = journey.extend({
-  stage: async ({ page }, use) => {
-    const [stage, obs] = await Promise.all([startChatServer({ forBrowser: true }), startFakeObs()]);
+  stage: async ({ page, keep }, use) => {
+    const stage = keep(await startChatServer({ forBrowser: true }));
+    const obs = keep(await startFakeObs());
     await use({ ...stage, open: (settings) => openAsStreamer(page, stage, obs, settings) });
-    await Promise.all([stage.stop(), obs.stop()]);
   },
 });
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const message = (page, hasText) => page.getByTestId("chat-message").filter({ hasText });
 const isDrawn = (picture) => picture.evaluate(({ naturalWidth }) => naturalWidth > 0);
 
@@ -26,7 +25,7 @@ test("a streamer sets a channel, reads chat, connects Twitch and posts a quick m
   const { twitch } = stage;
   await stage.open({ channel: "", quickMessages: ["Welcome in!"] });
   await button(page, "Set channel").tap();
-  await page.getByLabel("Channel name").fill(` https://www.twitch.tv/${STREAMER.toUpperCase()} `);
+  await field(page, "Channel name").fill(` https://www.twitch.tv/${STREAMER.toUpperCase()} `);
   await button(page, "Save").tap();
   await expect(page.getByText("No messages yet")).toBeVisible();
 
@@ -65,17 +64,17 @@ test("a streamer sets a channel, reads chat, connects Twitch and posts a quick m
   });
 
   await test.step("a refused message stays in the field", async () => {
-    const field = page.getByLabel("Message", { exact: true });
+    const draft = field(page, "Message");
     twitch.dropNextPost("This room is in emote-only mode.");
-    await field.fill("typed with care");
+    await draft.fill("typed with care");
     await button(page, "Send message").tap();
     await expect(
       page.getByText("Message not sent. Twitch says: This room is in emote-only mode."),
     ).toBeVisible();
-    await expect(field).toHaveValue("typed with care");
-    await field.press("Enter");
+    await expect(draft).toHaveValue("typed with care");
+    await draft.press("Enter");
     await expect(message(page, "typed with care")).toBeVisible();
-    await expect(field).toHaveValue("");
+    await expect(draft).toHaveValue("");
   });
 
   expect(twitch.posts).toEqual(["Welcome in!", "typed with care"]);
@@ -141,7 +140,7 @@ test("the demo's chat is full, draws its own art offline and takes posts in a lo
   await expect(page.getByTestId("chat-message").nth(5)).toBeAttached();
 
   await button(page, "Write a message").tap();
-  await page.getByLabel("Message", { exact: true }).fill("good evening lampCrown");
+  await field(page, "Message").fill("good evening lampCrown");
   await button(page, "Send message").tap();
   for (const name of ["Broadcaster", "lampCrown"])
     await expect.poll(() => isDrawn(message(page, "good evening").getByAltText(name))).toBe(true);

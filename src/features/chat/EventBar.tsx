@@ -1,6 +1,7 @@
 import type { StreamEvent } from "@scenelamp/contract/chat";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { radius, space, themedStyles } from "../../app/theme";
 import { Group } from "../../components/Group";
 import { Icon } from "../../components/Icon";
@@ -47,12 +48,14 @@ export function EventBar() {
         style={styles.bar}
       >
         <Icon name={icon} color="accent" size={18} />
-        <Label numberOfLines={2} style={styles.words}>
-          <Label strong style={styles.words}>
+        <View style={styles.words}>
+          <Label strong numberOfLines={1} style={styles.line}>
             {name}
-          </Label>{" "}
-          {deed}
-        </Label>
+          </Label>
+          <Label numberOfLines={1} style={styles.line}>
+            {deed}
+          </Label>
+        </View>
         <Age at={latest.at} />
       </Tappable>
       {isListing && <RecentEvents events={events} onClose={() => setListing(false)} />}
@@ -92,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  words: { flex: 1, lineHeight: 18 },
+  words: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+  line: { maxWidth: "100%", lineHeight: 18 },
   time: { paddingRight: 6 },
 }));

@@ -9,8 +9,11 @@ const LIGHTNESS_STEP = 0.04;
 /** Twitch's stock colours are neon, and would outshine the on-air red. */
 const MAX_SATURATION = 72;
 
+/** Keeps the hues of similar names far apart. */
+const GOLDEN_ANGLE = 137;
+
 const hueOf = (login: string) =>
-  Array.from(login).reduce((hue, letter) => (hue * 31 + letter.charCodeAt(0)) % 360, 0);
+  Array.from(login).reduce((hue, letter) => ((hue + letter.charCodeAt(0)) * GOLDEN_ANGLE) % 360, 0);
 
 /** The viewer's own hue, made just light or dark enough to read. */
 export function nameColor({ color, login }: Pick<ChatMessage, "color" | "login">, scheme: Scheme): string {

@@ -27,7 +27,7 @@ export const chat: typeof english = {
       detail: "Deine Anmeldung ist abgelaufen. Melde dich neu an, dann geht es weiter.",
     },
     noChannel: {
-      title: "Lege deinen Twitch-Kanal fest",
+      title: "Noch kein Twitch-Kanal",
       detail: "Der Name genügt für Chat, Abos, Raids und Bits.",
     },
     readOnly: {
@@ -51,7 +51,7 @@ export const chat: typeof english = {
     anonymous: "Jemand",
     follow: "folgt dir",
     sub: "hat abonniert",
-    resub: "abonniert seit {{count, number}} Monaten",
+    resub: "{{count, number}} Monate im Abo",
     gift_one: "verschenkt ein Abo",
     gift_other: "verschenkt {{count, number}} Abos",
     raid: "raidet mit {{count, number}}",
