@@ -13,6 +13,8 @@ export interface Output {
   since: number;
   /** How long the output had run by then. */
   earlierMs: number;
+  /** When OBS last reported the end of an output that had not begun. */
+  strayStopAt?: number;
 }
 
 /** What the four status requests have in common. */
@@ -27,6 +29,7 @@ export const OFF: Output = { phase: "off", since: -Infinity, earlierMs: 0 };
 
 /** OBS's status lags its events, and replies overtake them. */
 const EVENT_OUTRANKS_STATUS_MS = 1000;
+const OVERTAKING_MS = 250;
 const FAILURE_SHOWN_MS = 60_000;
 const CLOCK_TOLERANCE_MS = 1500;
 /** Some failed starts end in a dialog on the PC and no event. A stream may first wait on the network. */
@@ -64,9 +67,13 @@ export function enter(output: Output, phase: Phase, now: number): Output {
 /** Goes by `outputState` alone: the event's `outputActive` is false while reconnecting or paused. */
 export function afterEvent(output: Output, outputState: string, now: number): Output {
   const phase = PHASE_BY_EVENT[outputState];
-  const isEnding = phase === "off" || phase === "stopping";
-  if (!phase || (isEnding && !isBusy(output.phase))) return output;
-  return enter(output, phase === "off" && output.phase === "starting" ? "failed" : phase, now);
+  if (!phase || (phase === "stopping" && !isBusy(output.phase))) return output;
+  if (phase === "off" && !isBusy(output.phase)) return { ...output, strayStopAt: now };
+  // A start that fails at once can report its two events in either order.
+  const hasFailed =
+    (phase === "off" && output.phase === "starting") ||
+    (phase === "starting" && now - (output.strayStopAt ?? -Infinity) < OVERTAKING_MS);
+  return enter(output, hasFailed ? "failed" : phase, now);
 }
 
 function phaseByStatus(kind: OutputKind, { phase, since }: Output, status: OutputStatus, now: number): Phase {
