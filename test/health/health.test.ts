@@ -12,7 +12,11 @@ describe("figures", () => {
   it("works out bitrate and dropped frames from OBS's counters, read every 2 s", async () => {
     const { health, pc } = await openLiveShow();
     let outputBytes = 100_000_000;
-    pc.amend("GetStreamStatus", () => ({ outputBytes: (outputBytes += 1_503_000), outputSkippedFrames: 9, outputTotalFrames: 3600 }));
+    pc.amend("GetStreamStatus", () => ({
+      outputBytes: (outputBytes += 1_503_000),
+      outputSkippedFrames: 9,
+      outputTotalFrames: 3600,
+    }));
     const pollsBefore = pc.received("GetStats").length;
     await pass(10_000);
     expect(health.getState().figures).toMatchObject({ kbps: 6012, droppedPercent: 0.25, fps: 60 });
@@ -70,7 +74,14 @@ describe("figures", () => {
 
   it("never gives NaN, infinity or a negative number, whatever OBS reports", async () => {
     const number = fc.oneof(fc.nat(), fc.constantFrom(0, -1, null, undefined));
-    const fields = ["outputBytes", "outputSkippedFrames", "outputTotalFrames", "outputCongestion", "cpuUsage", "activeFps"];
+    const fields = [
+      "outputBytes",
+      "outputSkippedFrames",
+      "outputTotalFrames",
+      "outputCongestion",
+      "cpuUsage",
+      "activeFps",
+    ];
     const replies = fc.array(fc.record(Object.fromEntries(fields.map((field) => [field, number]))));
     const { health, pc } = await openLiveShow();
     const property = fc.asyncProperty(replies, async (polls) => {

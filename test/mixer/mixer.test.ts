@@ -8,7 +8,8 @@ const orderOf = ({ desk, choices }) => channelOrder(desk.getState(), choices.get
 const micOf = ({ desk, choices }) => inputIn(desk.getState(), choices.getState().picks, "mic");
 const soundOf = ({ desk }, name) => desk.getState().sounds.get(name);
 const rename = (pc, inputName, newInputName) => pc.call("SetInputName", { inputName, newInputName });
-const addInput = (pc, inputName) => pc.call("CreateInput", { sceneName: "Empty", inputName, inputKind: "ffmpeg_source" });
+const addInput = (pc, inputName) =>
+  pc.call("CreateInput", { sceneName: "Empty", inputName, inputKind: "ffmpeg_source" });
 
 describe("channels", () => {
   it("lists only inputs with audio, Mic and Desktop first whatever their names", async () => {
@@ -107,7 +108,7 @@ describe("mute and fader", () => {
     await pc.call("SetInputMute", { inputName: MIC, inputMuted: true });
     await pass(0);
     const seen = new Set();
-    mixer.desk.subscribe(() => seen.add(soundOf(mixer, MIC).isMuted));
+    mixer.desk.subscribe(() => seen.add(soundOf(mixer, MIC)?.isMuted));
     await pass(1000);
     expect(seen).toEqual(new Set([true]));
   });
@@ -121,13 +122,17 @@ describe("mute and fader", () => {
       const wait = () => waits[count++ % waits.length];
       const undo = [pc.delayEvents("*", wait), pc.delay("SetInputMute", wait), pc.delayReply("*", wait)];
       for (const { isOnPc, inputMuted, pause } of steps) {
-        void (isOnPc ? pc.call("SetInputMute", { inputName: MIC, inputMuted }) : mixer.setMuted(MIC, inputMuted));
+        void (isOnPc
+          ? pc.call("SetInputMute", { inputName: MIC, inputMuted })
+          : mixer.setMuted(MIC, inputMuted));
         await pass(pause);
       }
       await pass(3000);
       undo.forEach((end) => end());
       expect(mixer.wishedMutes.getState().size).toBe(0);
-      expect(await pc.call("GetInputMute", { inputName: MIC })).toEqual({ inputMuted: soundOf(mixer, MIC).isMuted });
+      expect(await pc.call("GetInputMute", { inputName: MIC })).toEqual({
+        inputMuted: soundOf(mixer, MIC).isMuted,
+      });
     });
     await fc.assert(property, { seed: 6, numRuns: 100 });
   });

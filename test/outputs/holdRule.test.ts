@@ -12,7 +12,8 @@ function withRule(show) {
 const BREAKS = {
   "letting go": ({ rule }) => rule.fingerUp(),
   "sliding off": ({ rule }) => rule.cancel(),
-  "a moment in the background": ({ foreground }) => [false, true].forEach((isOn) => foreground.setState(isOn)),
+  "a moment in the background": ({ foreground }) =>
+    [false, true].forEach((isOn) => foreground.setState(isOn)),
   "a lost link that comes back": ({ pc }) => pc.drop(),
   async "a stop and a new start on the PC"({ pc }) {
     await pc.call("StopStream");

@@ -9,21 +9,25 @@ function recordPhases(outputs, kind) {
   return phases;
 }
 
-const clockOf = (outputs, kind) => formatElapsed(elapsedMs(outputs.store.getState()[kind], performance.now()));
+const clockOf = (outputs, kind) =>
+  formatElapsed(elapsedMs(outputs.store.getState()[kind], performance.now()));
 const saying = (state) => ({ when: ({ outputState }) => outputState.includes(state) });
 
 describe("starting and stopping", () => {
-  it.each(["stream", "record", "replay", "camera"])("takes the %s through each phase, without a toast", async (kind) => {
-    const { outputs, toastTexts } = await openShow();
-    const phases = recordPhases(outputs, kind);
-    void outputs.start(kind);
-    expect(outputs.phaseOf(kind)).toBe("starting");
-    await pass(3000);
-    void outputs.stop(kind);
-    await pass(3000);
-    expect(phases).toEqual(["off", "starting", "running", "stopping", "off"]);
-    expect(toastTexts()).toEqual([]);
-  });
+  it.each(["stream", "record", "replay", "camera"])(
+    "takes the %s through each phase, without a toast",
+    async (kind) => {
+      const { outputs, toastTexts } = await openShow();
+      const phases = recordPhases(outputs, kind);
+      void outputs.start(kind);
+      expect(outputs.phaseOf(kind)).toBe("starting");
+      await pass(3000);
+      void outputs.stop(kind);
+      await pass(3000);
+      expect(phases).toEqual(["off", "starting", "running", "stopping", "off"]);
+      expect(toastTexts()).toEqual([]);
+    },
+  );
 
   it("sends one start for a double tap, and stays on starting while OBS's status reads inactive", async () => {
     const { outputs, pc } = await openShow();
@@ -107,17 +111,20 @@ describe("starting and stopping", () => {
 });
 
 describe("while running", () => {
-  it.each(["events", "the poll alone"])("follows a lost service by %s, and its clock runs on", async (source) => {
-    const { outputs, pc } = await openLiveShow();
-    if (source !== "events") pc.dropEvents("StreamStateChanged", saying("RECONNECT"));
-    const phases = recordPhases(outputs, "stream");
-    await pc.service.kill();
-    await pass(10_000);
-    await pc.service.restore();
-    await pass(10_000);
-    expect(phases).toEqual(["running", "reconnecting", "running"]);
-    expect(clockOf(outputs, "stream")).toBe("1:20");
-  });
+  it.each(["events", "the poll alone"])(
+    "follows a lost service by %s, and its clock runs on",
+    async (source) => {
+      const { outputs, pc } = await openLiveShow();
+      if (source !== "events") pc.dropEvents("StreamStateChanged", saying("RECONNECT"));
+      const phases = recordPhases(outputs, "stream");
+      await pc.service.kill();
+      await pass(10_000);
+      await pc.service.restore();
+      await pass(10_000);
+      expect(phases).toEqual(["running", "reconnecting", "running"]);
+      expect(clockOf(outputs, "stream")).toBe("1:20");
+    },
+  );
 
   it("says when the stream ends by itself, but not when it is stopped on the PC", async () => {
     const { pc, toastTexts } = await openLiveShow();
@@ -170,7 +177,9 @@ describe("while running", () => {
   });
 
   it("connects to an OBS without a replay buffer, and offers it once it is set up", async () => {
-    const { outputs, pc } = await openShow({ before: (pc) => (pc.outputs.replayBuffer.setUp.isAvailable = false) });
+    const { outputs, pc } = await openShow({
+      before: (pc) => (pc.outputs.replayBuffer.setUp.isAvailable = false),
+    });
     expect(outputs.phaseOf("replay")).toBe("absent");
     pc.outputs.replayBuffer.setUp.isAvailable = true;
     await pass(2000);
@@ -191,7 +200,11 @@ it("ends up agreeing with OBS however its events are delayed", async () => {
     }
     await pass(50_000);
     const truth = await pc.call("GetStreamStatus");
-    const expected = truth.outputReconnecting ? /reconnecting/ : truth.outputActive ? /running/ : /off|failed/;
+    const expected = truth.outputReconnecting
+      ? /reconnecting/
+      : truth.outputActive
+        ? /running/
+        : /off|failed/;
     expect(outputs.phaseOf("stream")).toMatch(expected);
     dispose();
     pc.world.cancelTimers();

@@ -15,16 +15,26 @@ export const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 
 /** The fake OBS without its socket, so that it runs on a fake clock. */
 function createPc(options) {
-  const studio = createStudio({ collections: testCollections(options), canvas: TEST_CANVAS, fps: 60, kbps: 6000 });
+  const studio = createStudio({
+    collections: testCollections(options),
+    canvas: TEST_CANVAS,
+    fps: 60,
+    kbps: 6000,
+  });
   const { world } = studio;
   Object.assign(studio.handlers, createEditing(studio).handlers);
   const faults = createFaults(world);
   const requests = [];
   const wired = {
-    world: { ...world, listen: (hear) => world.listen((event) => faults.passEvent(event, () => hear(event))) },
+    world: {
+      ...world,
+      listen: (hear) => world.listen((event) => faults.passEvent(event, () => hear(event))),
+    },
     answer(request) {
       requests.push(request);
-      return faults.passRequest(request.requestType, { ...request.requestData }, () => studio.answer(request));
+      return faults.passRequest(request.requestType, { ...request.requestData }, () =>
+        studio.answer(request),
+      );
     },
   };
   const pc = {
@@ -33,7 +43,8 @@ function createPc(options) {
     outputs: studio.outputs,
     service: createFakeService(studio),
     call: (requestType, requestData) => studio.answer({ requestType, requestData }),
-    received: (type) => requests.filter(({ requestType }) => requestType === type).map(({ requestData }) => requestData),
+    received: (type) =>
+      requests.filter(({ requestType }) => requestType === type).map(({ requestData }) => requestData),
     dialObs: async () => ({ ...openSession(wired), onClose: (closed) => (pc.drop = () => closed(1006)) }),
   };
   return pc;

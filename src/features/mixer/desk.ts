@@ -64,9 +64,13 @@ export function trackDesk(obs: ObsLink) {
       return readDesk(obs);
     },
     ({ sounds, devices }) => {
-      const known = store.getState().sounds;
-      store.setState({ devices, sounds: new Map(sounds.filter(([name]) => !removed.has(name))) });
-      for (const name of changedMeanwhile) believe(name, known.get(name) ?? {});
+      const listed = new Map(sounds.filter(([name]) => !removed.has(name)));
+      for (const name of changedMeanwhile) {
+        const newer = store.getState().sounds.get(name);
+        if (newer && listed.has(name)) listed.set(name, newer);
+        rereadSound(name).catch(ignoreObsFailure);
+      }
+      store.setState({ devices, sounds: listed });
     },
   );
 
