@@ -8,7 +8,7 @@ import { useCore } from "../shared/core";
 import { useSize } from "../shared/useSize";
 
 export const TRACK_HEIGHT = 8;
-const THUMB_WIDTH = 12;
+export const THUMB_WIDTH = 12;
 /** How far a finger travels before it counts as a drag or as a scroll, whichever comes first. */
 const SLOP = 8;
 const STEPS_BY_KEY: Record<string, number> = {

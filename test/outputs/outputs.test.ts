@@ -171,9 +171,17 @@ describe("while running", () => {
     expect(toastTexts()).toEqual([expect.stringContaining("not saved")]);
     void outputs.start("replay");
     await pass(10_000);
-    await outputs.saveReplay();
+    void outputs.saveReplay();
     await pass(1000);
     expect(toastTexts()).toEqual(["Replay saved on the PC: Replay.mkv"]);
+  });
+
+  it("says when OBS accepts a replay and never saves it", async () => {
+    const { outputs, pc, toastTexts } = await openShow();
+    pc.pretend("SaveReplayBuffer");
+    void outputs.saveReplay();
+    await pass(21_000);
+    expect(toastTexts()).toEqual([expect.stringContaining("has not confirmed")]);
   });
 
   it("connects to an OBS without a replay buffer, and offers it once it is set up", async () => {

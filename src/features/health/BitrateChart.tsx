@@ -1,5 +1,6 @@
 import type { ColorRole } from "@scenelamp/contract/palette";
-import { Path } from "@shopify/react-native-skia";
+import { LinearGradient, Path } from "@shopify/react-native-skia";
+import { colord } from "colord";
 import { memo } from "react";
 import { View } from "react-native";
 import { themedStyles, useColors } from "../../app/theme";
@@ -29,13 +30,16 @@ export const BitrateChart = memo(function BitrateChart({ history, span, height, 
     return `${x} ${height - STROKE / 2 - (kbps / top) * (height - STROKE)}`;
   });
   const line = `M ${points.join(" L ")}`;
+  const fade = [0.3, 0].map((alpha) => colord(ink).alpha(alpha).toRgbString());
   return (
     <View onLayout={onLayout} style={{ height }}>
       {rates.length === 0 ? (
         <View style={styles.baseline} />
       ) : (
         <Drawing width={width} height={height} style={styles.drawing}>
-          <Path path={`${line} V ${height} H 0 Z`} color={ink} opacity={0.14} />
+          <Path path={`${line} V ${height} H 0 Z`}>
+            <LinearGradient start={{ x: 0, y: 0 }} end={{ x: 0, y: height }} colors={fade} />
+          </Path>
           <Path path={line} color={ink} style="stroke" strokeWidth={STROKE} strokeJoin="round" />
         </Drawing>
       )}

@@ -2,28 +2,23 @@ import { useTranslation } from "react-i18next";
 import { Label } from "../../components/Label";
 import { useHealth } from "./hooks";
 
-/** The figures in one line. Trouble comes first, where a narrow screen cannot cut it off. */
+/** The figures in one line. Trouble takes their place, so that a narrow screen cannot cut it off. */
 export function HealthLine() {
   const { t } = useTranslation();
-  const { texts, figures, words, color, verdict, troubles } = useHealth();
+  const { texts, figures, words, color, verdict, atFault, troubles } = useHealth();
   const hasTrouble = troubles.length > 0;
-  const parts = [
-    verdict !== "healthy" && words,
-    figures.kbps !== null && texts.bitrate,
-    figures.kbps !== null && figures.droppedPercent !== null && t("health.inLine.dropped", texts),
-    figures.fps !== null && t("health.inLine.fps", texts),
-    figures.cpuPercent !== null && t("health.inLine.cpu", texts),
-  ].filter(Boolean);
+  const known = {
+    bitrate: figures.kbps !== null && texts.bitrate,
+    dropped: figures.kbps !== null && t("health.inLine.dropped", texts),
+    fps: figures.fps !== null && t("health.inLine.fps", texts),
+    cpu: figures.cpuPercent !== null && t("health.inLine.cpu", texts),
+  };
+  const parts = hasTrouble
+    ? [words, atFault && known[atFault]]
+    : [verdict !== "healthy" && words, ...Object.values(known)];
   return (
-    <Label
-      size="caption"
-      tabular
-      numberOfLines={1}
-      strong={hasTrouble}
-      color={hasTrouble ? color : "quiet"}
-      style={{ flexShrink: 1 }}
-    >
-      {(hasTrouble ? parts.slice(0, 3) : parts).join(" · ")}
+    <Label size="caption" tabular numberOfLines={1} strong={hasTrouble} color={hasTrouble ? color : "quiet"}>
+      {parts.filter(Boolean).join(" · ")}
     </Label>
   );
 }

@@ -7,7 +7,6 @@ import { Label } from "../../components/Label";
 import { Tappable } from "../../components/Tappable";
 import { useSize } from "../../shared/useSize";
 import { BitrateChart } from "./BitrateChart";
-import type { Verdict } from "./figures";
 import { HealthSheet } from "./HealthSheet";
 import { useHealth } from "./hooks";
 
@@ -17,25 +16,20 @@ const COLUMNS = [
   { name: "fps", width: 36 },
   { name: "cpu", width: 46 },
 ] as const;
-const AT_FAULT: Partial<Record<Verdict, (typeof COLUMNS)[number]["name"]>> = {
-  reconnecting: "bitrate",
-  noData: "bitrate",
-  network: "dropped",
-  overload: "cpu",
-};
-/** From these widths on there is room for a chart, and for words under it. */
-const ROOM = { chart: 290, words: 370 };
+/** From these widths on there is room for a chart, for words under it, and for wider gaps. */
+const ROOM = { chart: 290, words: 370, air: 400 };
 const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
 
 /** The chart and four figures. Its columns are fixed, so trouble changes words and colours but moves nothing. */
 export function HealthStrip() {
   const { t } = useTranslation();
-  const { texts, words, color, verdict, troubles, history } = useHealth();
+  const { texts, words, color, atFault, troubles, history } = useHealth();
   const [{ width }, onLayout] = useSize();
   const [isOpen, setOpen] = useState(false);
   const hasTrouble = troubles.length > 0;
   const hasChart = width >= ROOM.chart;
   const wordsFit = width >= ROOM.words;
+  const lineStyle = [styles.line, width >= ROOM.air && styles.airy];
 
   const status = (
     <View style={styles.status}>
@@ -59,7 +53,7 @@ export function HealthStrip() {
         onPress={() => setOpen(true)}
         style={styles.strip}
       >
-        <View style={styles.line}>
+        <View style={lineStyle}>
           {hasChart && (
             <View style={styles.lead}>
               <BitrateChart history={history} span={20} height={20} color={color} />
@@ -71,7 +65,7 @@ export function HealthStrip() {
               {...ONE_LINE}
               strong
               tabular
-              color={AT_FAULT[verdict] === name ? color : "ink"}
+              color={atFault === name ? color : "ink"}
               style={{ width }}
             >
               {texts[name]}
@@ -81,7 +75,7 @@ export function HealthStrip() {
         {hasTrouble && !wordsFit ? (
           status
         ) : (
-          <View style={styles.line}>
+          <View style={lineStyle}>
             {hasChart && <View style={styles.lead}>{wordsFit && status}</View>}
             {COLUMNS.map(({ name, width }) => (
               <Label key={name} {...ONE_LINE} size="caption" color="quiet" style={{ width }}>
@@ -98,8 +92,9 @@ export function HealthStrip() {
 
 const styles = StyleSheet.create({
   room: { alignSelf: "stretch", alignItems: "center" },
-  strip: { width: "100%", maxWidth: 390, justifyContent: "center", gap: 1, overflow: "hidden" },
+  strip: { width: "100%", maxWidth: 410, justifyContent: "center", gap: 1, overflow: "hidden" },
   line: { flexDirection: "row", alignItems: "center" },
+  airy: { gap: 6 },
   lead: { flex: 1, marginRight: space.lg },
   status: { flexDirection: "row", alignItems: "center", gap: space.xs },
   words: { flexShrink: 1 },

@@ -24,6 +24,14 @@ export const VERDICT_COLORS = {
   healthy: "healthy",
 } as const satisfies Record<Verdict, ColorRole>;
 
+/** The figure that shows a trouble. */
+const AT_FAULT: Partial<Record<Verdict, "bitrate" | "dropped" | "cpu">> = {
+  reconnecting: "bitrate",
+  noData: "bitrate",
+  network: "dropped",
+  overload: "cpu",
+};
+
 /** The stream's health, with its figures and its verdict put in the user's language. */
 export function useHealth() {
   const { t } = useTranslation();
@@ -37,6 +45,7 @@ export function useHealth() {
   return {
     ...health,
     color: VERDICT_COLORS[verdict],
+    atFault: AT_FAULT[verdict],
     words: t(`health.verdict.${verdict}`),
     texts: {
       bitrate: write(figures.kbps, "kbps"),

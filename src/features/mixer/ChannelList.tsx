@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { radius, themedStyles } from "../../app/theme";
-import { TRACK_HEIGHT } from "../../components/Slider";
+import { THUMB_WIDTH, TRACK_HEIGHT } from "../../components/Slider";
 import { useSize } from "../../shared/useSize";
 import { ChannelRow, ROW_HEIGHT, TRACK } from "./ChannelRow";
 import { Meters } from "./Meters";
@@ -16,6 +16,8 @@ export function ChannelList({ names }: { names: string[] }) {
   const [scrolledRows, setScrolledRows] = useState(0);
   const rowsInView = Math.ceil((height + TRACK_HEIGHT) / ROW_HEIGHT);
   const firstRow = Math.max(Math.min(scrolledRows, names.length - rowsInView), 0);
+  // The scale ends short of the track, so that a thumb at 0 dB cannot hide clipping.
+  const meterWidth = width - TRACK.left - TRACK.right - THUMB_WIDTH - 1;
 
   return (
     <ScrollView
@@ -31,11 +33,11 @@ export function ChannelList({ names }: { names: string[] }) {
         {names.map((name, row) => (
           <View key={name} testID={`meter-${name}`} style={[styles.track, { marginTop: row * ROW_HEIGHT }]} />
         ))}
-        {isFocused && width > 0 && (
+        {isFocused && meterWidth > 0 && (
           <Meters
             names={names.slice(firstRow, firstRow + rowsInView)}
             firstRow={firstRow}
-            width={width - TRACK.left - TRACK.right}
+            width={meterWidth}
           />
         )}
         {names.map((name) => (

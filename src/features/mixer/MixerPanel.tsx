@@ -18,7 +18,10 @@ export function MixerPanel() {
   const hidden = useHiddenChannels();
   const [isChoosing, setChoosing] = useState(false);
   const shown = names.filter((name) => !hidden.includes(name));
-  const count = names.length - shown.length;
+  const counts = [
+    shown.length > 1 && t("mixer.shownCount", { count: shown.length }),
+    shown.length < names.length && t("mixer.hiddenCount", { count: names.length - shown.length }),
+  ];
   const choose = { label: t("mixer.choose"), onPress: () => setChoosing(true) };
 
   function content() {
@@ -30,7 +33,7 @@ export function MixerPanel() {
 
   return (
     <View style={styles.panel}>
-      <PanelHeader title={t("mixer.title")} detail={count > 0 ? t("mixer.hiddenCount", { count }) : null}>
+      <PanelHeader title={t("mixer.title")} detail={counts.filter(Boolean).join(" · ")}>
         {shown.length > 0 && <IconButton icon="options-outline" {...choose} style={styles.choose} />}
       </PanelHeader>
       {content()}

@@ -15,12 +15,11 @@ function PauseRow() {
   const { setPaused } = useOutputs();
   const isReady = useObsReady();
   const phase = usePhase("record");
-  const state = phase === "paused" || phase === "running" ? phase : "off";
   return (
     <Row
       icon="pause"
       title={t("outputs.pause.title")}
-      detail={t(`outputs.pause.${state}`)}
+      detail={t(canStop(phase) ? "outputs.pause.purpose" : "outputs.pause.off")}
       trailing={
         <Toggle
           label={t("outputs.pause.title")}
@@ -46,7 +45,7 @@ function SwitchRow({ kind, icon }: { kind: "replay" | "camera"; icon: IconName }
     <Row
       icon={icon}
       title={title}
-      detail={phase === "off" ? t(`outputs.${kind}.purpose`) : t(`outputs.phase.${phase}`)}
+      detail={t(`outputs.${kind}.purpose`)}
       trailing={
         <Toggle
           label={title}
@@ -65,6 +64,7 @@ export function MoreOutputsButton() {
   const { saveReplay } = useOutputs();
   const isReady = useObsReady();
   const replay = usePhase("replay");
+  const isPaused = usePhase("record") === "paused";
   const isLit = [replay, usePhase("camera")].some(isBusy);
   const [isOpen, setOpen] = useState(false);
   return (
@@ -91,7 +91,7 @@ export function MoreOutputsButton() {
             <Button
               icon="download-outline"
               label={t("outputs.replay.save")}
-              disabled={!isReady || replay !== "running"}
+              disabled={!isReady || replay !== "running" || isPaused}
               onPress={saveReplay}
             />
           )}

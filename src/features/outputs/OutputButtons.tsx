@@ -35,7 +35,7 @@ function ButtonFace({ compact, ...state }: HoldState & { compact?: boolean }) {
       <View style={[styles.symbol, { width: symbolSize }]}>
         <OutputSymbol {...state} size={canStop(phase) ? symbolSize : 21} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, lit && styles.steadyTexts]}>
         <Label
           {...ONE_LINE}
           strong
@@ -78,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
   face: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: space.sm,
     height: TOUCH_SIZE,
     paddingLeft: space.md,
@@ -87,7 +88,9 @@ const useStyles = themedStyles((colors) => ({
   },
   compactFace: { gap: 6, paddingLeft: space.sm, paddingRight: 2 },
   symbol: { alignItems: "center" },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1, paddingRight: space.sm },
+  // A running clock would otherwise push the ring about.
+  steadyTexts: { flexGrow: 1, paddingRight: 0 },
   title: { lineHeight: 18 },
-  compactTitle: { letterSpacing: -0.4 },
+  compactTitle: { fontSize: 13, letterSpacing: -0.3 },
 }));

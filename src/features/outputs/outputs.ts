@@ -5,6 +5,7 @@ import { until } from "../../shared/waiting";
 import { createWishes } from "../../shared/wishes";
 import { failureToast, LinkInterrupted, ObsRefusal, type ObsLink } from "../obs";
 import { canStart, canStop, enter, OUTPUT_KINDS, withWish, type OutputKind, type Phase } from "./output";
+import { createReplaySaver } from "./replays";
 import { PROTOCOL } from "./requests";
 import { trackOutputs, type OutputStates, type StreamReading } from "./tracking";
 
@@ -72,11 +73,6 @@ export function createOutputs({ obs, toasts }: Core & { obs: ObsLink }) {
     }
   });
 
-  obs.on("ReplayBufferSaved", ({ savedReplayPath }) => {
-    const file = savedReplayPath.split(/[\\/]/).at(-1);
-    toasts.show({ tone: "success", topic: "replay", text: (t) => t("outputs.replay.saved", { file }) });
-  });
-
   const phaseOf = (kind: OutputKind) =>
     withWish(store.getState()[kind].phase, running.store.getState().get(kind));
 
@@ -93,10 +89,7 @@ export function createOutputs({ obs, toasts }: Core & { obs: ObsLink }) {
     start: async (kind: OutputKind) => canStart(phaseOf(kind)) && running.wish(kind, true),
     stop: async (kind: OutputKind) => canStop(phaseOf(kind)) && running.wish(kind, false),
     setPaused: (shouldPause: boolean) => pausing.wish("record", shouldPause),
-    saveReplay: () =>
-      obs
-        .request("SaveReplayBuffer")
-        .catch((error) => toasts.show(failureToast(error, (t) => t("outputs.replay.saveFailed")))),
+    saveReplay: createReplaySaver(obs, toasts),
   };
 }
 

@@ -15,6 +15,7 @@ export const mixer: typeof english = {
   empty: "Kein Audio in OBS",
   emptyDetail: "Füge in OBS unter Einstellungen → Audio ein Mikrofon oder Desktop-Audio hinzu.",
   allHidden: "Alle Kanäle sind ausgeblendet",
+  shownCount: "{{count}} Kanäle",
   hiddenCount: "{{count}} ausgeblendet",
   choose: "Kanäle auswählen",
   channels: "Im Mixer",

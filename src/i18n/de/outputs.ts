@@ -56,8 +56,7 @@ export const outputs: typeof english = {
   pause: {
     title: "Aufnahme pausieren",
     off: "Es läuft keine Aufnahme",
-    running: "Mach Pause, ohne eine neue Datei zu beginnen",
-    paused: "Pausiert. Schalte aus, um in derselben Datei weiterzumachen.",
+    purpose: "Eine Pause in derselben Datei. Solange lässt sich kein Replay speichern.",
     impossible:
       "OBS nimmt weiter auf. Zum Pausieren brauchen Aufnahmen in OBS unter Einstellungen → Ausgabe eine eigene Qualität oder einen eigenen Kodierer.",
     refused: "OBS konnte die Aufnahme nicht pausieren oder fortsetzen.",
@@ -67,6 +66,8 @@ export const outputs: typeof english = {
     purpose: "Hält die letzten Momente zum Speichern bereit",
     absent: "Aktiviere ihn zuerst in OBS unter Einstellungen → Ausgabe",
     save: "Replay speichern",
+    saving: "Replay wird gespeichert…",
+    unconfirmed: "OBS hat das Replay nicht bestätigt. Such es auf dem PC oder speichere erneut.",
     saved: "Replay auf dem PC gespeichert: {{file}}",
     saveFailed: "Das Replay wurde nicht gespeichert. Prüfe, ob der Replay-Puffer läuft.",
     startFailed: "Der Replay-Puffer ist nicht gestartet. Sieh in OBS nach einer Meldung.",

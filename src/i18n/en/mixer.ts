@@ -13,6 +13,7 @@ export const mixer = {
   empty: "No audio in OBS",
   emptyDetail: "Add a microphone or desktop audio in OBS, under Settings → Audio.",
   allHidden: "Every channel is hidden",
+  shownCount: "{{count}} channels",
   hiddenCount: "{{count}} hidden",
   choose: "Choose channels",
   channels: "In the mixer",

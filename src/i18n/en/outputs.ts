@@ -54,8 +54,7 @@ export const outputs = {
   pause: {
     title: "Pause recording",
     off: "Nothing is being recorded",
-    running: "Take a break without starting a new file",
-    paused: "Paused. Switch off to carry on in the same file.",
+    purpose: "A break within one file. No replay can be saved meanwhile.",
     impossible:
       "OBS is still recording. To pause, recordings need a quality or encoder of their own in OBS's Settings → Output.",
     refused: "OBS could not pause or resume the recording.",
@@ -65,6 +64,8 @@ export const outputs = {
     purpose: "Keeps the last moments ready to save",
     absent: "Turn it on in OBS first, under Settings → Output",
     save: "Save replay",
+    saving: "Saving the replay…",
+    unconfirmed: "OBS has not confirmed the replay. Look for it on the PC, or save again.",
     saved: "Replay saved on the PC: {{file}}",
     saveFailed: "The replay was not saved. Check that the replay buffer is running.",
     startFailed: "The replay buffer did not start. Look for a message in OBS.",
