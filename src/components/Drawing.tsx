@@ -7,7 +7,7 @@ interface DrawingProps {
   width: number;
   height: number;
   style?: StyleProp<ViewStyle>;
-  /** Skia elements. React's contexts, such as the theme, do not reach them. */
+  /** Skia elements. They take their colours as props, since the theme does not reach them. */
   children: ReactNode;
 }
 

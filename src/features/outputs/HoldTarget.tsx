@@ -68,19 +68,20 @@ export function HoldTarget({ kind, style, children }: HoldTargetProps) {
   const gesture = useMemo(() => gestureFor(rule), [rule]);
   const press = useStore(rule.store);
   useEffect(() => rule.watch(), [rule]);
+  const label = t(`outputs.${kind}.${isChanging(phase) ? phase : canStop(phase) ? "hold" : "start"}`);
 
   return (
     <>
       <GestureDetector gesture={gesture}>
         <Pressable
           role="button"
-          aria-label={t(`outputs.${kind}.${isChanging(phase) ? phase : canStop(phase) ? "hold" : "start"}`)}
+          aria-label={label}
           accessibilityHint={t(`outputs.phase.${phase}`)}
           disabled={!isReady}
           aria-busy={isChanging(phase)}
           // Without these, VoiceOver and TalkBack send a plain tap.
           onAccessibilityTap={rule.activate}
-          accessibilityActions={[{ name: "activate" }]}
+          accessibilityActions={[{ name: "activate", label }]}
           onAccessibilityAction={rule.activate}
           onPress={(event) => isByPointer(event) || rule.activate()}
           style={[styles.target, style, press === "tapping" && styles.pressed, !isReady && styles.disabled]}

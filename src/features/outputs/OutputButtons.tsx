@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { radius, space, themedStyles, TOUCH_SIZE, useColors } from "../../app/theme";
 import { Label } from "../../components/Label";
+import { useObsReady } from "../obs";
 import { HoldTarget, type HoldState } from "./HoldTarget";
 import { useElapsed } from "./hooks";
 import { MoreOutputsButton } from "./MoreOutputs";
@@ -15,6 +16,7 @@ function ButtonFace({ compact, ...state }: HoldState & { compact?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isReady = useObsReady();
   const elapsed = useElapsed(kind);
   const lit = LIGHTS[phase];
   const symbolSize = compact ? 22 : 26;
@@ -26,6 +28,7 @@ function ButtonFace({ compact, ...state }: HoldState & { compact?: boolean }) {
   }
 
   function caption() {
+    if (lit && !isReady) return t("outputs.lastKnown");
     if (canStop(phase)) return t(isHeld ? "outputs.keepHolding" : "outputs.holdToStop");
     return phase === "failed" ? t("outputs.tapToRetry") : null;
   }
