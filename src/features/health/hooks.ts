@@ -59,3 +59,7 @@ export function useHealth() {
     },
   };
 }
+
+/** For a lamp beside the figures, which must not stay green while there is trouble. */
+export const useTroubleColor = () =>
+  useStore(useHealthStore(), ({ troubles: [worst] }) => worst && VERDICT_COLORS[worst]);

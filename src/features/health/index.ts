@@ -1,4 +1,4 @@
 export { createHealth } from "./health";
 export { HealthLine } from "./HealthLine";
 export { HealthStrip } from "./HealthStrip";
-export { HealthContext } from "./hooks";
+export { HealthContext, useTroubleColor } from "./hooks";
