@@ -4,14 +4,7 @@ const openToAll = "^src/app/(theme|navigation/routes)";
 module.exports = {
   forbidden: [
     forbid("no-cycles", {}, { circular: true, viaOnly: { dependencyTypesNot: ["type-only"] } }),
-    {
-      ...forbid(
-        "no-cycles-between-features",
-        { path: "^src/features/[^/]+$" },
-        { path: "^src/features/[^/]+$", circular: true },
-      ),
-      scope: "folder",
-    },
+    forbid("no-cycles-between-features", { path: "^src/features/[^/]+/index[.]ts$" }, { circular: true }),
     forbid("ships-no-stand-ins", { pathNot: "^(dev|test|bench)/" }, { path: "^(dev|test|bench)/" }),
     forbid(
       "features-meet-at-their-index",

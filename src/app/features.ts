@@ -2,6 +2,7 @@ import { createAccount } from "../features/account";
 import { createChat } from "../features/chat";
 import { createCompanion } from "../features/companion";
 import { createConnections } from "../features/connections";
+import { startDeckUpkeep } from "../features/deck";
 import { createHealth } from "../features/health";
 import { createLights } from "../features/lights";
 import { createMixer } from "../features/mixer";
@@ -38,6 +39,7 @@ export async function createFeatures(services: Services) {
   const outputs = createOutputs({ ...core, obs });
   const health = createHealth({ ...core, obs, outputs });
   const mixer = await createMixer({ ...core, obs });
+  await startDeckUpkeep({ obs, scenes, settings, lights });
   // Last, because it goes back to the last OBS, and every feature must be listening by then.
   const connections = await createConnections({ ...base, obs, companion });
 

@@ -4,10 +4,11 @@ import { radius, space, themedStyles, TOUCH_SIZE } from "../app/theme";
 import { CrashGuard } from "./CrashGuard";
 import { Label } from "./Label";
 
-/** The rounded surface that a screen puts round a feature's panel. It fills the room it is given. */
-export function Panel({ children, style, ...rest }: ViewProps) {
+/** The rounded surface that a screen puts round a feature's panel. It fills its room, unless `inline`. */
+export function Panel({ inline, children, style, ...rest }: ViewProps & { inline?: boolean }) {
+  const styles = useStyles();
   return (
-    <View {...rest} style={[useStyles().panel, style]}>
+    <View {...rest} style={[styles.panel, !inline && styles.filling, style]}>
       <CrashGuard>{children}</CrashGuard>
     </View>
   );
@@ -39,14 +40,8 @@ export function PanelHeader({ title, detail, children }: PanelHeaderProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  panel: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 0,
-    overflow: "hidden",
-    borderRadius: radius.panel,
-    backgroundColor: colors.panel,
-  },
+  filling: { flex: 1 },
+  panel: { overflow: "hidden", borderRadius: radius.panel, backgroundColor: colors.panel },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -14,7 +14,7 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 interface TagProps {
-  text: string;
+  text?: string;
   tone?: Tone;
   icon?: IconName;
   style?: StyleProp<ViewStyle>;
@@ -25,9 +25,11 @@ export function Tag({ text, tone = "neutral", icon, style }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[fill] }, style]}>
       {icon && <Icon name={icon} color={ink} size={13} />}
-      <Label size="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
-        {text}
-      </Label>
+      {text !== undefined && (
+        <Label size="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
+          {text}
+        </Label>
+      )}
     </View>
   );
 }

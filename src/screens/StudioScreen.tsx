@@ -2,22 +2,20 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../app/theme";
 import { Panel } from "../components/Panel";
-import { ConnectionTitle } from "../features/connections";
-import { HealthLine, HealthStrip } from "../features/health";
+import { HealthStrip } from "../features/health";
 import { MixerPanel } from "../features/mixer";
-import { ScenesPanel, StudioModeSwitch, useScenesState } from "../features/scenes";
+import { ScenesPanel, StudioModeSwitch } from "../features/scenes";
 import { SceneSheet, SourcesPanel } from "../features/sources";
 import { useFormFactor } from "../shared/formFactor";
 import { CardRow } from "./parts/CardRow";
 import { LivePage } from "./parts/LivePage";
 import { Stage } from "./parts/Stage";
+import { TitleWithHealth } from "./parts/TitleWithHealth";
 
 function Bar() {
   return (
     <>
-      <View style={styles.fill}>
-        <ConnectionTitle detail={<HealthLine />} />
-      </View>
+      <TitleWithHealth />
       <StudioModeSwitch compact />
     </>
   );
@@ -27,28 +25,27 @@ function Bar() {
 export function StudioScreen() {
   const { isLandscape } = useFormFactor();
   const [openScene, setOpenScene] = useState<string | null>(null);
-  const studioMode = useScenesState((state) => state.studioMode);
   return (
     <LivePage bar={<Bar />}>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
         <View style={isLandscape ? styles.stageBeside : styles.stageAbove}>
-          <Stage narrow style={[styles.stage, studioMode && styles.studioStage]} />
+          <Stage narrow />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.panels, isLandscape && styles.panelsBeside]}
         >
-          <Panel testID="scenes-panel" style={styles.ownHeight}>
+          <Panel testID="scenes-panel" inline>
             <ScenesPanel inline onOpen={setOpenScene} />
           </Panel>
-          <Panel testID="sources-panel" style={styles.ownHeight}>
+          <Panel testID="sources-panel" inline>
             <SourcesPanel onShowAll={setOpenScene} />
           </Panel>
-          <Panel style={[styles.ownHeight, styles.mixer]}>
+          <Panel inline style={styles.mixer}>
             <MixerPanel />
           </Panel>
-          <Panel style={[styles.ownHeight, styles.health]}>
+          <Panel inline style={styles.health}>
             <HealthStrip />
           </Panel>
           <CardRow wraps />
@@ -64,11 +61,8 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
   stageAbove: { padding: space.md },
   stageBeside: { flex: 1, justifyContent: "center", padding: space.md, paddingRight: 0 },
-  stage: { width: "100%", maxHeight: 260, aspectRatio: 16 / 9 },
-  studioStage: { aspectRatio: 2.25 },
   panels: { gap: space.md, padding: space.md, paddingTop: 0 },
   panelsBeside: { paddingTop: space.md },
-  ownHeight: { flexGrow: 0, flexShrink: 0, flexBasis: "auto" },
   mixer: { height: 250 },
   health: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../../components/Icon";
 import { ChatScreen } from "../../screens/ChatScreen";
 import { ControlRoomScreen } from "../../screens/ControlRoomScreen";
+import { DeckScreen } from "../../screens/DeckScreen";
 import { SettingsScreen } from "../../screens/SettingsScreen";
 import { StudioScreen } from "../../screens/StudioScreen";
 import { useFormFactor } from "../../shared/formFactor";
-import { useColors } from "../theme";
+import { TOUCH_SIZE, typeScale, useColors } from "../theme";
 import type { TabRoutes } from "./routes";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -22,7 +24,9 @@ const ICONS = {
 export function MainTabs() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isTablet } = useFormFactor();
+  const { isTablet, isLandscape } = useFormFactor();
+  const isWide = isTablet || isLandscape;
+  const height = (isWide ? TOUCH_SIZE + 2 : 56) + useSafeAreaInsets().bottom;
   return (
     <Tabs.Navigator
       screenOptions={({ route: { name } }) => ({
@@ -30,6 +34,10 @@ export function MainTabs() {
         title: t(`common.tabs.${name}`),
         tabBarAccessibilityLabel: t(`common.tabs.${name}`),
         tabBarInactiveTintColor: colors.quiet,
+        tabBarStyle: { height },
+        tabBarLabelPosition: isWide ? "beside-icon" : "below-icon",
+        tabBarLabelStyle: isWide ? typeScale.body : typeScale.caption,
+        tabBarAllowFontScaling: false,
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
@@ -40,6 +48,7 @@ export function MainTabs() {
       })}
     >
       {isTablet && <Tabs.Screen name="ControlRoom" component={ControlRoomScreen} />}
+      <Tabs.Screen name="Deck" component={DeckScreen} />
       {!isTablet && <Tabs.Screen name="Studio" component={StudioScreen} />}
       {!isTablet && <Tabs.Screen name="Chat" component={ChatScreen} />}
       <Tabs.Screen name="Settings" component={SettingsScreen} />

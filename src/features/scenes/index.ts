@@ -2,7 +2,7 @@ export { ScenesContext, useSceneNames, useScenes, useScenesState } from "./hooks
 export { createScenes, type Scenes } from "./scenes";
 export type { Side } from "./switching";
 export { Monitor } from "./ui/Monitor";
-export { SceneButton } from "./ui/SceneButton";
+export { RING_WIDTH, SceneButton } from "./ui/SceneButton";
 export { SceneGrid } from "./ui/SceneGrid";
 export { ScenesPanel } from "./ui/ScenesPanel";
 export { SceneTag } from "./ui/SceneTag";

@@ -79,7 +79,7 @@ export function mirrorScenes(obs: ObsLink) {
     if (starts === startsAtEnd) setTransitioning(false);
   }
 
-  rereadOn(["CurrentProgramSceneChanged"], noteEnd);
+  rereadOn(["CurrentProgramSceneChanged", "StudioModeStateChanged"], noteEnd);
   // Choosing another transition abandons a running one, whose end is then never announced.
   obs.on("CurrentSceneTransitionChanged", ({ transitionName }) => {
     if (transitionName !== store.getState().transition) void noteEnd().catch(ignoreObsFailure);
@@ -92,13 +92,7 @@ export function mirrorScenes(obs: ObsLink) {
   });
   obs.on("SceneCollectionListChanged", ({ sceneCollections }) => learn({ collections: sceneCollections }));
   rereadOn(
-    [
-      "SceneTransitionStarted",
-      "CurrentPreviewSceneChanged",
-      "StudioModeStateChanged",
-      "SceneNameChanged",
-      "SceneRemoved",
-    ],
+    ["SceneTransitionStarted", "CurrentPreviewSceneChanged", "SceneNameChanged", "SceneRemoved"],
     rereadStage,
   );
   rereadOn(["SceneCreated", "SceneRemoved", "SceneNameChanged", "SceneListChanged"], rereadScenes);

@@ -8,6 +8,7 @@ export const scenes: typeof english = {
   open: "Öffnen, ohne zu senden",
   back: "Zurück zur vorigen Szene",
   backTo: "Zurück zu {{name}}",
+  backToShow: "Zurück zur Sendung, {{name}} ist im Programm",
   search: "Szenen suchen",
   endSearch: "Suche beenden",
   noMatch: "Keine Szene passt zu „{{query}}“",

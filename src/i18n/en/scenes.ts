@@ -6,6 +6,7 @@ export const scenes = {
   open: "Open without airing",
   back: "Back to the previous scene",
   backTo: "Back to {{name}}",
+  backToShow: "Back to the show, with {{name}} on program",
   search: "Search scenes",
   endSearch: "End search",
   noMatch: "No scene matches “{{query}}”",

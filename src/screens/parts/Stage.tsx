@@ -1,41 +1,44 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { space } from "../../app/theme";
 import { CrashGuard } from "../../components/CrashGuard";
-import { LinkBanner } from "../../features/connections";
 import { TransitionButton, useScenesState } from "../../features/scenes";
 import { StageMonitor } from "../../features/sources";
+import { LinkTrouble } from "./LinkTrouble";
 import { GAP, TRANSITION_WIDTH } from "./roomLayout";
 
 interface StageProps {
-  /** Transition goes under the two pictures, where there is no room between them. */
+  /** On a phone the pictures set their own height, and Transition goes under them. */
   narrow?: boolean;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The program picture; in studio mode also the preview and Transition. Link trouble shows on top. */
 export function Stage({ narrow, style }: StageProps) {
   const studioMode = useScenesState((state) => state.studioMode);
   const gap = narrow ? space.sm : GAP;
+  const aspectRatio =
+    Math.max(
+      16 / 9,
+      useScenesState((state) => state.aspect),
+    ) * (studioMode ? 2.04 : 1);
   return (
     <View style={[{ gap }, style]}>
       <CrashGuard>
-        <View style={[styles.monitors, { gap }]}>
+        <View style={[styles.monitors, { gap }, narrow ? [styles.shaped, { aspectRatio }] : styles.monitor]}>
           {studioMode && <StageMonitor side="preview" style={styles.monitor} />}
           {studioMode && !narrow && <TransitionButton style={styles.transition} />}
           <StageMonitor side="program" style={styles.monitor} />
         </View>
         {studioMode && narrow && <TransitionButton wide />}
       </CrashGuard>
-      <View style={[StyleSheet.absoluteFill, styles.trouble]}>
-        <LinkBanner />
-      </View>
+      <LinkTrouble />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  monitors: { flex: 1, flexDirection: "row" },
+  monitors: { flexDirection: "row" },
+  shaped: { width: "100%", maxHeight: 260 },
   monitor: { flex: 1 },
   transition: { width: TRANSITION_WIDTH },
-  trouble: { alignItems: "center", justifyContent: "center", padding: space.md, pointerEvents: "box-none" },
 });

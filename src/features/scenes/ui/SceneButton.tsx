@@ -10,11 +10,12 @@ import { useSceneMark, useScenes } from "../hooks";
 import { MARK_TONES, SceneTag } from "./SceneTag";
 
 export const RING_WIDTH = 3;
+const WORDED_FROM_WIDTH = 78;
 
 interface SceneButtonProps {
   name: string;
   /** The box, from the button's top, that the program or preview ring goes round. */
-  ring: { height: number; radius: number };
+  ring: { width: number; height: number; radius: number };
   /** Opens the scene without airing it, on a long press. */
   onOpen?: (name: string) => void;
   testID?: string;
@@ -60,7 +61,7 @@ export function SceneButton({ name, ring, onOpen, children, ...rest }: SceneButt
             },
           ]}
         >
-          <SceneTag mark={mark} />
+          <SceneTag mark={mark} iconOnly={ring.width < WORDED_FROM_WIDTH} />
         </View>
       )}
     </Tappable>

@@ -32,7 +32,7 @@ export const SceneCard = memo(function SceneCard({ name, width, aspect, isInView
     <SceneButton
       testID="scene-card"
       name={name}
-      ring={{ height, radius: radius.control }}
+      ring={{ width, height, radius: radius.control }}
       onOpen={onOpen}
       style={{ width }}
     >

@@ -1,14 +1,12 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSize } from "../../../shared/useSize";
+import { useScrollWindow } from "../../../shared/useScrollWindow";
 import { useScenesState } from "../hooks";
 import { CARD_GAP } from "../sceneList";
 import { RING_WIDTH } from "./SceneButton";
 import { SceneCard, sceneCardHeight } from "./SceneCard";
 
 const ROW_GAP = 8;
-/** A sliver of a card at the list's edge is not worth a screenshot. */
-const SLIVER = 12;
 
 interface SceneGridProps {
   names: string[];
@@ -24,12 +22,9 @@ interface SceneGridProps {
 /** Scrolling scene cards, of which only those in view cost screenshots. */
 export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }: SceneGridProps) {
   const aspect = useScenesState((state) => state.aspect);
-  const [size, onLayout] = useSize();
-  const [offset, setOffset] = useState(0);
+  const { scrollProps, shows } = useScrollWindow(sideways);
   const rowHeight = sceneCardHeight(cardWidth, aspect, useWindowDimensions().fontScale) + ROW_GAP;
   const length = sideways ? cardWidth + CARD_GAP : rowHeight;
-  const first = Math.floor((offset + SLIVER) / length);
-  const last = Math.floor((offset + (sideways ? size.width : size.height) - SLIVER) / length);
   const lines = useMemo(
     () =>
       Array.from({ length: Math.ceil(names.length / across) }, (_, line) =>
@@ -42,11 +37,7 @@ export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }:
     <FlatList
       data={lines}
       horizontal={sideways}
-      onLayout={onLayout}
-      onScroll={({ nativeEvent: { contentOffset } }) =>
-        setOffset(Math.round((sideways ? contentOffset.x : contentOffset.y) / SLIVER) * SLIVER)
-      }
-      scrollEventThrottle={100}
+      {...scrollProps}
       getItemLayout={(_lines, index) => ({ index, length, offset: index * length })}
       initialNumToRender={6}
       windowSize={5}
@@ -61,7 +52,7 @@ export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }:
               name={name}
               width={cardWidth}
               aspect={aspect}
-              isInView={index >= first && index <= last}
+              isInView={shows(index * length, length)}
               onOpen={onOpen}
             />
           ))}

@@ -11,10 +11,12 @@ import { useCanTransition, useChosenTransition, useScenes } from "../hooks";
 interface TransitionButtonProps {
   /** A bar under the pictures, in place of a column between them. */
   wide?: boolean;
+  /** Leaves out the transition's name and duration. */
+  brief?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TransitionButton({ wide, style }: TransitionButtonProps) {
+export function TransitionButton({ wide, brief, style }: TransitionButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, durationMs } = useChosenTransition();
@@ -33,9 +35,11 @@ export function TransitionButton({ wide, style }: TransitionButtonProps) {
       <Label size="title" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {t("scenes.transition")}
       </Label>
-      <Label size="caption" color="onAccent" centered numberOfLines={wide ? 1 : 2} style={styles.detail}>
-        {detail}
-      </Label>
+      {!brief && (
+        <Label size="caption" color="onAccent" centered numberOfLines={wide ? 1 : 2} style={styles.detail}>
+          {detail}
+        </Label>
+      )}
     </Tappable>
   );
 }

@@ -1,0 +1,72 @@
+import { packTiles, tileBox, type DeckGeometry } from "@scenelamp/contract/deck";
+import { useMemo } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { space } from "../../app/theme";
+import { Panel } from "../../components/Panel";
+import { useScrollWindow } from "../../shared/useScrollWindow";
+import { RING_WIDTH } from "../scenes";
+import { SourcesPanel, StageMonitor } from "../sources";
+import { DeckHints } from "./DeckHints";
+import { DeckTile } from "./DeckTile";
+import { useTiles } from "./useTiles";
+
+/** Tiles this far outside the view are drawn ahead of a scroll; the rest cost nothing. */
+const DRAWN_AHEAD = 700;
+
+interface TileGridProps {
+  geometry: DeckGeometry;
+  onOpenScene: (name: string) => void;
+}
+
+export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
+  const { tiles, isArranged } = useTiles();
+  const { scrollProps, shows } = useScrollWindow();
+  const placed = useMemo(
+    () =>
+      packTiles(tiles, geometry.columns).map((placement) => ({
+        ...placement.tile,
+        box: tileBox(placement, geometry),
+      })),
+    [tiles, geometry],
+  );
+
+  return (
+    <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+      {placed.length === 0 ? (
+        <>
+          <StageMonitor side="program" testID="deck-picture" style={styles.picture} />
+          <Panel inline>
+            <SourcesPanel onShowAll={onOpenScene} />
+          </Panel>
+        </>
+      ) : (
+        <View
+          testID="deck-grid"
+          style={{ height: Math.max(...placed.map(({ box }) => box.top + box.height)) }}
+        >
+          {placed
+            .filter(({ box }) => shows(box.top, box.height, DRAWN_AHEAD))
+            .map(({ id, kind, refId, box }) => (
+              <DeckTile
+                key={id}
+                kind={kind}
+                refId={refId}
+                box={box}
+                isInView={shows(box.top, box.height)}
+                onOpenScene={onOpenScene}
+              />
+            ))}
+        </View>
+      )}
+      <DeckHints
+        isArranged={isArranged}
+        needsPc={tiles.some(({ kind }) => kind === "sound" || kind === "link")}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: RING_WIDTH, paddingBottom: space.md },
+  picture: { width: "100%", maxWidth: 520, aspectRatio: 16 / 9 },
+});

@@ -1,0 +1,2 @@
+export { Deck } from "./Deck";
+export { startDeckUpkeep } from "./upkeep";

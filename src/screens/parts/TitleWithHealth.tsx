@@ -1,0 +1,13 @@
+import { StyleSheet, View } from "react-native";
+import { ConnectionTitle } from "../../features/connections";
+import { HealthLine } from "../../features/health";
+
+export function TitleWithHealth() {
+  return (
+    <View style={styles.fill}>
+      <ConnectionTitle detail={<HealthLine />} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
