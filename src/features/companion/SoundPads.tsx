@@ -75,5 +75,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 }));
