@@ -7,7 +7,7 @@ import { createMemoryStore } from "../../src/features/demo/memoryStore";
 const { t } = createTranslator("en");
 
 /** A device in memory. Pass an earlier core's `storage` and `secrets` to restart the app on it. */
-export function createTestCore(overrides = {}) {
+export function createMemoryCore(overrides = {}) {
   const { core, dispose } = createCore({
     storage: createMemoryStore(),
     secrets: createMemoryStore(),
@@ -18,7 +18,13 @@ export function createTestCore(overrides = {}) {
     keepAwake: () => () => {},
     ...overrides,
   });
-  onTestFinished(dispose);
   const toastTexts = () => core.toasts.store.getState().shown.map((toast) => toast.text(t));
   return { ...core, dispose, toastTexts };
+}
+
+/** The same, disposed of when the test ends. */
+export function createTestCore(overrides = {}) {
+  const core = createMemoryCore(overrides);
+  onTestFinished(core.dispose);
+  return core;
 }

@@ -1,0 +1,54 @@
+import { expect, onTestFinished, test } from "vitest";
+import { createStore } from "zustand/vanilla";
+import { startDeckUpkeep } from "../../src/features/deck/upkeep";
+import { openAccountDevice } from "../support/accountDevice";
+import { startFakeObs } from "../support/obs";
+import { connectRemote } from "../support/remote";
+import { startMemoryServer } from "../support/server";
+import { eventually } from "../support/show";
+
+async function start(version) {
+  const [obs, server] = await Promise.all([startFakeObs({ version }), startMemoryServer()]);
+  onTestFinished(() => Promise.all([obs.stop(), server.stop()]));
+  const device = await openAccountDevice(server);
+  const { link, scenes, stage } = await connectRemote(device, obs);
+  const lights = { store: createStore(() => ({ readAt: null, targets: [] })) };
+  await startDeckUpkeep({ obs: link, scenes, settings: device.settings, lights });
+  device.settings.edit.add("tiles", { kind: "scene", refId: "Gameplay", size: "1x1" });
+  const values = device.settings.store.getState;
+  return { obs, server, device, link, lights, stage, values, tileScene: () => values().tiles[0].refId };
+}
+
+test("a tile follows its scene's new name, and outlasts the scene", async () => {
+  const { obs, tileScene, stage } = await start(28);
+  await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Match" });
+  await eventually(tileScene).toBe("Match");
+  await obs.call("RemoveScene", { sceneName: "Match" });
+  await eventually(() => stage().scenes).toHaveLength(7);
+  expect(tileScene()).toBe("Match");
+});
+
+test("with UUIDs it also follows a rename that the device did not see", async () => {
+  const { obs, link, tileScene } = await start("current");
+  link.disconnect();
+  await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Match" });
+  await link.connect({ ...obs, id: "studio-pc" });
+  expect(tileScene()).toBe("Match");
+});
+
+test("only a signed-in device publishes its scenes and lights, and only their names", async () => {
+  const { server, device, lights, values } = await start("current");
+  lights.store.setState({ readAt: 1, targets: [{ id: "light:1", name: "Key light", on: true }] });
+  expect(values()).toMatchObject({ sceneNames: [], lights: [] });
+
+  const website = await openAccountDevice(server);
+  await website.signIn("deck@example.com");
+  await device.signIn("deck@example.com");
+  await eventually(() => website.settings.store.getState().lights).toEqual([
+    { id: "light:1", name: "Key light" },
+  ]);
+  await eventually(() => website.settings.store.getState().sceneNames.slice(0, 2)).toEqual([
+    "Starting Soon",
+    "Gameplay",
+  ]);
+});
