@@ -6,13 +6,15 @@ export interface ObsOptions extends CollectionOptions {
   password?: string;
   port?: number;
   fps?: number;
+  /** Of the stream, audio included. */
+  kbps?: number;
 }
 
 /** Where the stream goes. */
 export interface StreamService {
   /** Gone: a running stream starts reconnecting, and a new one fails to start. */
   kill(): Promise<void>;
-  /** Still connected, but taking no data. */
+  /** Connected, but taking no data. Real OBS notices once megabytes of buffer fill, so raise `kbps`. */
   stall(): void;
   restore(): Promise<void>;
   bytes(): number;
@@ -38,5 +40,4 @@ export interface ObsHandle {
 }
 
 export const TEST_FPS = 15;
-export const TEST_VIDEO_KBPS = 800;
-export const TEST_AUDIO_KBPS = 160;
+export const TEST_KBPS = 960;

@@ -7,7 +7,7 @@ import { asResult, createStudio } from "../../../../src/features/demo/studio/stu
 import { announceRemoved } from "../../../../src/features/demo/studio/collections";
 import { air, airedInputs, type StudioEvent } from "../../../../src/features/demo/studio/world";
 import { TEST_CANVAS, testCollections } from "../collections";
-import { TEST_AUDIO_KBPS, TEST_FPS, TEST_VIDEO_KBPS, type ObsHandle, type ObsOptions } from "../handle";
+import { TEST_FPS, TEST_KBPS, type ObsHandle, type ObsOptions } from "../handle";
 import { converse } from "./conversation";
 import { createEditing } from "./editing";
 import { createFaults, type Fields } from "./faults";
@@ -29,7 +29,6 @@ interface FakeObsOptions extends ObsOptions {
   demo?: boolean;
   /** Adds a transition of this fixed length, named "Stinger". */
   stingerMs?: number;
-  kbps?: number;
   replayBuffer?: boolean;
   virtualCamera?: boolean;
 }
@@ -43,12 +42,7 @@ interface ReceivedRequest {
 }
 
 function testPlan(options: FakeObsOptions): StudioPlan {
-  const {
-    canvas = TEST_CANVAS,
-    fps = TEST_FPS,
-    kbps = TEST_VIDEO_KBPS + TEST_AUDIO_KBPS,
-    stingerMs,
-  } = options;
+  const { canvas = TEST_CANVAS, fps = TEST_FPS, kbps = TEST_KBPS, stingerMs } = options;
   const [main, ...others] = testCollections(options);
   return { collections: [{ ...main, stingerMs }, ...others], canvas, fps, kbps };
 }

@@ -2,12 +2,13 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { ScenePlan } from "../../../../src/features/demo/studio/plan";
 import { TEST_CANVAS, testCollections, type TestCollection } from "../collections";
-import { TEST_AUDIO_KBPS, TEST_FPS, TEST_VIDEO_KBPS, type ObsOptions } from "../handle";
+import { TEST_FPS, TEST_KBPS, type ObsOptions } from "../handle";
 import type { TestInput } from "../inputs";
 
 /** Without a version, OBS would migrate each source as one saved years ago. */
 const SAVED_BY_OBS_29 = 29 << 24;
 const ALIGN_TOP_LEFT = 5;
+const AUDIO_KBPS = 160;
 const PROFILE = "Test";
 
 const savedSource = (name: string, kind: string, settings: object) => ({
@@ -62,7 +63,7 @@ const ini = (sections: Record<string, Record<string, string | number | boolean>>
 
 /** Fills a folder with what OBS would have saved there, set up to cost as little as it can. */
 export async function writeConfiguration(home: string, streamUrl: string, options: ObsOptions) {
-  const { canvas: { width, height } = TEST_CANVAS, fps = TEST_FPS } = options;
+  const { canvas: { width, height } = TEST_CANVAS, fps = TEST_FPS, kbps = TEST_KBPS } = options;
   const collections = testCollections(options);
   const files = {
     "global.ini": ini({
@@ -88,8 +89,8 @@ export async function writeConfiguration(home: string, streamUrl: string, option
       },
       Output: { Mode: "Simple", RetryDelay: 1 },
       SimpleOutput: {
-        VBitrate: TEST_VIDEO_KBPS,
-        ABitrate: TEST_AUDIO_KBPS,
+        VBitrate: kbps - AUDIO_KBPS,
+        ABitrate: AUDIO_KBPS,
         Preset: "ultrafast",
         FilePath: home,
         // A recording can pause only if it has an encoder of its own.

@@ -20,12 +20,13 @@ export async function filmOutput(session: ObsSession, { width, height }: Canvas)
   const { stdout } = await execa({
     encoding: "buffer",
   })`ffmpeg -i ${outputPath} -vf reverse,scale=${width}:${height} -frames:v 1 -pix_fmt rgb24 -f rawvideo -`;
+  const frame = Buffer.from(stdout);
   await rm(outputPath);
   return {
     /** Red, green and blue at a point of the canvas. */
     colourAt(x: number, y: number) {
       const start = (y * width + x) * 3;
-      return [...stdout.subarray(start, start + 3)];
+      return [0, 1, 2].map((channel) => frame.readUInt8(start + channel));
     },
   };
 }
