@@ -68,6 +68,7 @@ export async function connectAt(obs, { program, preview, fadeMs = SHORTEST_FADE_
   if (preview) {
     await client.call("SetStudioModeEnabled", { studioModeEnabled: true });
     await client.call("SetCurrentPreviewScene", { sceneName: preview });
+    await client.hears("CurrentPreviewSceneChanged", { sceneName: preview });
   }
   await client.settle();
   client.forget();

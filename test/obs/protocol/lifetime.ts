@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { dialObs } from "../../../src/features/obs";
 import { connect, connectAt } from "./client";
 
@@ -37,6 +37,7 @@ export function lifetimeCases(lab) {
     const client = await connect(lab.obs);
     const change = { inputName: "Music", inputMuted: true };
     lab.obs.freeze();
+    onTestFinished(lab.obs.thaw);
     const reply = client.call("SetInputMute", change);
     await expect(
       fetch(lab.obs.url.replace("ws", "http"), { signal: AbortSignal.timeout(100) }),

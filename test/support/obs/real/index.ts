@@ -57,8 +57,8 @@ export async function startRealObs(options: ObsOptions = {}) {
     stop,
     call: (type, data) => session.call(type, data),
     restart: () => quit().then(open),
-    freeze: () => running?.signal("SIGSTOP"),
-    thaw: () => running?.signal("SIGCONT"),
+    freeze: () => running?.freeze(),
+    thaw: () => running?.thaw(),
   };
   return { ...obs, film: () => filmOutput(session, canvas) };
 }

@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from "node:fs";
 import { createInterface } from "node:readline";
 import { execa } from "execa";
 import { closeWindows } from "./windows";
@@ -21,6 +22,17 @@ export async function startDisplay() {
     };
   }
   throw new Error(`Xvfb did not start. ${(await xvfb).message}`);
+}
+
+function hasRunningThread(pid?: number) {
+  return readdirSync(`/proc/${pid}/task`).some((thread) => {
+    try {
+      return !/^State:\s+[TZ]/m.test(readFileSync(`/proc/${pid}/task/${thread}/status`, "utf8"));
+    } catch {
+      // It has ended since it was listed.
+      return false;
+    }
+  });
 }
 
 interface Launch {
@@ -71,7 +83,12 @@ export async function launchObs({ home, display, port, password }: Launch) {
     await fail(`never listened on port ${port}`);
 
   return {
-    signal: (name: NodeJS.Signals) => void obs.kill(name),
+    freeze() {
+      obs.kill("SIGSTOP");
+      // The signal reaches OBS's threads one by one, and any that still runs could answer.
+      while (hasRunningThread(obs.pid)) continue;
+    },
+    thaw: () => void obs.kill("SIGCONT"),
     /** Rejects if OBS crashed or hung, now or at any time before. */
     async quit() {
       obs.kill("SIGCONT");
