@@ -106,3 +106,15 @@ test("a row that finds the account's list full stays on the device until there i
   );
   expect(phone.sync.state.getState()).toMatchObject({ unsent: 0, refused: new Map() });
 });
+
+test("a device agrees with a server that was restored from a backup at its next launch", async () => {
+  const { world, phone, setChannel } = await twoDevices();
+  phone.sync.edit.add("quickMessages", { text: "made after the backup" });
+  await phone.sync.refresh();
+  world.restoreEmptyBackup();
+  await setChannel(world.addDevice(), "restored");
+
+  phone.restart();
+  await phone.sync.refresh();
+  expect(phone.shown()).toMatchObject({ twitchChannel: "restored", quickMessages: [] });
+});

@@ -68,5 +68,15 @@ export function createSyncWorld() {
     return device;
   }
 
-  return { addDevice, pass: (ms) => void (time += ms), stored: () => readSettings(stored) };
+  function restoreEmptyBackup() {
+    stored = EMPTY_DOCUMENT;
+    history.length = 0;
+  }
+
+  return {
+    addDevice,
+    restoreEmptyBackup,
+    pass: (ms) => void (time += ms),
+    stored: () => readSettings(stored),
+  };
 }

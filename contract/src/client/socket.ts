@@ -7,7 +7,7 @@ import type { Readable } from "./readable";
 
 const ANSWER_LIMIT_MS = 10_000;
 
-export interface SocketState {
+interface SocketState {
   /** `open` means that the server has accepted the sign-in. */
   status: "closed" | "connecting" | "open" | "reconnecting";
 }

@@ -40,6 +40,8 @@ interface Run {
   /** After any gap a read comes first, which also tells the server's time. */
   mustRead: boolean;
   mustSend: boolean;
+  /** The first read asks for everything, since a server restored from a backup reuses revisions. */
+  hasReadAll?: boolean;
   announcedRevision: number;
   isReadOnly: boolean;
   unsubscribe: (() => void)[];
@@ -57,7 +59,8 @@ export function createSync(needs: SyncNeeds): Sync {
 
   async function read(current: Run) {
     Object.assign(current, { mustRead: false, announcedRevision: 0 });
-    const answer = await api.request(routes.readSettings(data.getState().revision));
+    const answer = await api.request(routes.readSettings(current.hasReadAll ? data.getState().revision : 0));
+    current.hasReadAll = true;
     if (run === current) replica.accept(answer, []);
   }
 
