@@ -1,19 +1,15 @@
 import AxeBuilder from "@axe-core/playwright";
 import { PHONE } from "../support/browser";
-import { expect, test as journey } from "../support/journey";
+import { button, expect, field, test as journey } from "../support/journey";
 import { startMemoryServer } from "../support/server";
 import { enterMailedCode, signInThroughForm } from "../support/signIn";
-import { addQuickMessage, button, goBack, rows } from "./settingsSteps";
+import { addQuickMessage, goBack, rows } from "./settingsSteps";
 
 const ADA = "ada@example.com";
 const DAY_MS = 24 * 3600 * 1000;
 
 const test = journey.extend({
-  server: async ({}, use) => {
-    const server = await startMemoryServer();
-    await use(server);
-    await server.stop();
-  },
+  server: async ({ keep }, use) => use(keep(await startMemoryServer())),
 });
 test.use({ viewport: PHONE, permissions: ["clipboard-read", "clipboard-write"] });
 
@@ -29,19 +25,19 @@ test("a new user makes an account, brings their list along, and deletes it all",
   await expect(page.getByText("No quick messages yet")).toBeVisible();
   await addQuickMessage(page, "🎉".repeat(501));
   await expect(page.getByRole("alert")).toHaveText("That is 501 characters. Shorten it to 500.");
-  await page.getByLabel("Message", { exact: true }).fill("🎉".repeat(500));
+  await field(page, "Message").fill("🎉".repeat(500));
   await button(page, "Save").tap();
   await goBack(page);
 
   await button(page, "Sign in or create an account").tap();
   await page.getByRole("tab", { name: "Create account" }).tap();
-  await page.getByLabel("Email", { exact: true }).fill("ada@example");
+  await field(page, "Email").fill("ada@example");
   await button(page, "Send code").tap();
   await expect(page.getByRole("alert")).toContainText("Enter an email address");
-  await page.getByLabel("Email", { exact: true }).fill(" Ada@Example.com ");
+  await field(page, "Email").fill(" Ada@Example.com ");
   await button(page, "Send code").tap();
 
-  const code = page.getByLabel("Code", { exact: true });
+  const code = field(page, "Code");
   await expect(code).toHaveAttribute("autocomplete", "one-time-code");
   await code.fill(server.codeFor(ADA) === "000000" ? "000001" : "000000");
   await expect(page.getByRole("alert")).toContainText("That code is not right");
@@ -83,7 +79,7 @@ test("edits wait through an ended sign-in and an ended trial, and sign-out warns
   await expect(notice("Sync is paused")).toContainText("1 change is waiting");
   server.fail(null);
   await button(page, "Sign in again").tap();
-  await expect(page.getByLabel("Email", { exact: true })).toHaveValue(ADA);
+  await expect(field(page, "Email")).toHaveValue(ADA);
   await button(page, "Send code").tap();
   const saved = page.waitForResponse((answer) => answer.request().method() === "PUT" && answer.ok());
   await enterMailedCode(page, server, ADA);

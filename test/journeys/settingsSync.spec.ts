@@ -1,16 +1,12 @@
 import { PHONE } from "../support/browser";
-import { expect, test as journey } from "../support/journey";
+import { button, expect, field, test as journey } from "../support/journey";
 import { startServer } from "../support/server";
 import { signInThroughForm } from "../support/signIn";
 import { touchDown } from "../support/touch";
-import { addLink, button, goBack, rows } from "./settingsSteps";
+import { addLink, goBack, rows } from "./settingsSteps";
 
 const test = journey.extend({
-  server: async ({}, use) => {
-    const server = await startServer();
-    await use(server);
-    await server.stop();
-  },
+  server: async ({ keep }, use) => use(keep(await startServer())),
   phone: async ({ browser }, use) => {
     const context = await browser.newContext({ viewport: PHONE });
     await use(await context.newPage());
@@ -44,7 +40,7 @@ test("links sync between two devices: added, edited, reordered, deleted and made
   await expect(phone.getByRole("status").filter({ hasText: "Offline" })).toContainText("1 change is waiting");
   await button(tablet, "Edit Ladder").tap();
   await expect(tablet.getByLabel("Web address")).toHaveValue("https://example.com/x");
-  await tablet.getByLabel("Title", { exact: true }).fill("Ranks");
+  await field(tablet, "Title").fill("Ranks");
   await button(tablet, "Save").tap();
   await phone.reload();
   await openLinks(phone);
