@@ -1,5 +1,6 @@
 export { FieldSheet } from "./FieldSheet";
 export { SettingsContext, useReadOnly, useSettings, useSettingsValue, useSyncState } from "./hooks";
+export { LayoutSheet } from "./LayoutSheet";
 export { LinkList } from "./LinkList";
 export { ListsGroup } from "./ListsGroup";
 export { QuickMessageList } from "./QuickMessageList";
