@@ -11,7 +11,7 @@ async function openMeters() {
     ...show,
     meters,
     mic: () => meters.levels.get(MIC),
-    speak: (...peaks) => (show.pc.world.collection.mic.sound = () => peaks),
+    speak: (...peaks) => (show.pc.world.collection.sources.get(MIC).sound = () => peaks),
     watch: () => show.mixer.watchLevels((levels) => (meters.levels = levels)),
     async eventsInASecond() {
       meters.events = 0;

@@ -44,7 +44,7 @@ describe("channels", () => {
   });
 
   it("keeps hidden channels and picks through a rename and a restart, for their own connection", async () => {
-    const before = (pc) => (pc.world.collection.mic = null);
+    const before = (pc) => pc.call("RemoveInput", { inputName: MIC });
     const first = await openShow({ before });
     expect(micOf(first.mixer)).toBeUndefined();
     first.mixer.pick("mic", "Webcam");
