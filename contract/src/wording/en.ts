@@ -1,0 +1,25 @@
+export const en = {
+  problems: {
+    required: "Fill this in.",
+    tooLong: "That is too long.",
+    emailInvalid: "Enter an email address, such as you@example.com.",
+    codeInvalid: "The code has six digits.",
+    channelInvalid: "Enter a channel name or its twitch.tv link. Names have only letters, digits and _.",
+    urlInvalid: "Enter a web address, such as example.com/page.",
+    urlNotWeb: "Only http and https addresses can be opened.",
+    pathNotAbsolute: "Enter the file’s whole path, such as C:\\Users\\You\\Music\\Air horn.mp3.",
+    pathOnNetwork: "Files on a network share are not played. Copy it to the PC first.",
+    playerIdInvalid: "Enter the number of your profile, or a link to it.",
+    playerIdIsSteam: "That is a Steam ID. Use the shorter number of your Age of Empires profile.",
+  },
+  failures: {
+    unreachable: "The server could not be reached. Check your internet connection and try again.",
+    server: "The server could not do that just now. Try again in a moment.",
+    codeWrong: "That code is not right. Check the newest mail and try again.",
+    codeExpired: "That code no longer works. Ask for a new one.",
+    mailFailed: "The mail could not be sent. Check the address and try again.",
+    unauthorized: "Your sign-in has ended. Sign in again first.",
+    wait_one: "Too many tries. Try again in a minute.",
+    wait_other: "Too many tries. Try again in {{count}} minutes.",
+  },
+};
