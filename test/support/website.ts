@@ -1,0 +1,47 @@
+import { existsSync } from "node:fs";
+import { resolve } from "node:path";
+import { startServer } from "./server";
+import { change, general } from "./server/edits";
+import { enterMailedCode } from "./signIn";
+
+const WEBSITE_BUILD = resolve("website/dist");
+
+/** The real server, serving the real website. */
+export function startWebsite() {
+  if (!existsSync(WEBSITE_BUILD)) throw new Error("The website is not built. Run `npm run build` first.");
+  return startServer({ websiteFolder: WEBSITE_BUILD });
+}
+
+export async function signInOnWebsite(page, server, email: string, path = "/deck") {
+  await page.goto(server.url + path);
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await page.getByRole("button", { name: "Send code" }).click();
+  await enterMailedCode(page, server, email);
+  await saveStatus(page).waitFor();
+}
+
+export const saveStatus = (page) => page.getByTestId("save-status");
+export const previewTiles = (page) => page.getByTestId("preview-tile");
+export const choice = (page, name: string) => page.getByRole("radio", { name, exact: true });
+export const openTab = (page, name: string) => page.getByRole("link", { name, exact: true }).click();
+
+export const newMessage = (id: string, text: string, order: number) =>
+  change("quickMessages", id, { text, order });
+
+/** Something of each kind to make tiles from, as a device would have synced it. */
+export const MATERIAL = [
+  general({
+    sceneNames: ["Starting Soon", "Gameplay", "Just Chatting", "Be Right Back"],
+    lights: [{ id: "light:1", name: "Key light" }],
+  }),
+  change("sounds", "horn", { title: "Air horn", pcFilePath: "C:\\Sounds\\Air horn.mp3", order: 1 }),
+  change("sounds", "claps", { title: "Applause", pcFilePath: "C:\\Sounds\\Applause.mp3", order: 2 }),
+  newMessage("gg", "GG", 1),
+  newMessage("raid", "Welcome in, raiders!", 2),
+  change("links", "ladder", {
+    title: "Ladder",
+    url: "https://example.com/ladder",
+    favourite: true,
+    order: 1,
+  }),
+];
