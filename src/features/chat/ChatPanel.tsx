@@ -17,6 +17,8 @@ import { useMissingChat } from "./useMissingChat";
 
 /** Below this height, the header and the second row of the footer give their room to messages. */
 const LOW_HEIGHT = 460;
+/** A keyboard in landscape leaves less than this, and the field needs it. */
+const EVENT_BAR_FROM_HEIGHT = 140;
 const LARGE_TEXT_WIDTH = 335;
 
 export function ChatPanel() {
@@ -35,9 +37,9 @@ export function ChatPanel() {
         <PanelHeader title={t("chat.title")} detail={status?.channel} />
       )}
       {missing && <Placeholder {...missing} />}
-      {status && height > 0 && (
+      {status && width > 0 && (
         <>
-          <EventBar />
+          {height >= EVENT_BAR_FROM_HEIGHT && <EventBar />}
           <MessageList size={width >= LARGE_TEXT_WIDTH ? "row" : "body"} empty={<NoMessages {...status} />} />
           <Interruption feed={status.feed} />
           <ChatFooter link={status.link} isLow={isLow} />
