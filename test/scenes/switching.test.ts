@@ -102,3 +102,19 @@ test("keeps the last state through a quit", async () => {
   expect([names(stage), rows("Gameplay")]).toEqual(before);
   expect(stage().program).toBe("Starting Soon");
 });
+
+test("never changes the transition while it runs, and warns when that is done in OBS", async () => {
+  const { obs, scenes, stage, core } = await startShow();
+  await scenes.pick("Gameplay");
+  await scenes.chooseTransition("Cut");
+  expect([obs.viewers().scene, core.toastTexts()]).toEqual(["Gameplay", []]);
+
+  await scenes.chooseTransition("Fade");
+  await scenes.chooseDuration(20_000);
+  await scenes.pick("Empty");
+  await obs.call("SetCurrentSceneTransition", { transitionName: "Cut" });
+  await eventually(core.toastTexts).toEqual([
+    expect.stringContaining("viewers may still see the scene before"),
+  ]);
+  await eventually(() => stage().isTransitioning).toBe(false);
+});

@@ -1,14 +1,12 @@
 import { createStore } from "zustand/vanilla";
+import type { Toasts } from "../../shared/toasts";
 import { createRereader, ignoreObsFailure, type ObsEventType, type ObsLink } from "../obs";
 import { readCanvas, readScenes, readStage, readTransitions } from "./reads";
 import { NO_SCENES, reduceScenes, type ScenesChange } from "./state";
+import { followTransitions } from "./transitions";
 
 /** Reordering scenes sends no event, and frequent reads could meet a quitting OBS. */
 const SILENT_CHANGES_MS = 20_000;
-/** OBS announces a transition a moment before it names the new scene. */
-const SECOND_LOOK_MS = 150;
-/** OBS's longest transition, in case its end is never announced. */
-export const LONGEST_TRANSITION_MS = 21_000;
 
 type Facts = Extract<ScenesChange, { type: "learned" }>["facts"];
 
@@ -16,7 +14,7 @@ type Facts = Extract<ScenesChange, { type: "learned" }>["facts"];
  * Keeps the scene state equal to OBS's. Events only prompt a read: they come late, overtake each
  * other, and on leaving studio mode even name the wrong scene.
  */
-export function mirrorScenes(obs: ObsLink) {
+export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
   const store = createStore(() => NO_SCENES);
   const dispatch = (action: ScenesChange) => store.setState((state) => reduceScenes(state, action), true);
   const learn = (facts: Facts) => dispatch({ type: "learned", facts });
@@ -56,35 +54,7 @@ export function mirrorScenes(obs: ObsLink) {
     Promise.all([rereadScenes(), rereadTransitions(), readCanvas(obs).then(learn)]),
   );
 
-  let transitionTimer: ReturnType<typeof setTimeout> | undefined;
-  function setTransitioning(isTransitioning: boolean) {
-    clearTimeout(transitionTimer);
-    if (isTransitioning) transitionTimer = setTimeout(() => setTransitioning(false), LONGEST_TRANSITION_MS);
-    learn({ isTransitioning });
-  }
-
-  let starts = 0;
-  obs.on("SceneTransitionStarted", ({ transitionName }) => {
-    setTimeout(inBackground(rereadStage), SECOND_LOOK_MS);
-    // A cut's start may be announced after its end.
-    if (store.getState().transitions.some(({ name, isCut }) => isCut && name === transitionName)) return;
-    starts++;
-    setTransitioning(true);
-  });
-
-  async function noteEnd() {
-    const startsAtEnd = starts;
-    // In studio mode the end of a transition swaps the preview, which those who wait for it must see.
-    await rereadStage();
-    if (starts === startsAtEnd) setTransitioning(false);
-  }
-
-  rereadOn(["CurrentProgramSceneChanged", "StudioModeStateChanged"], noteEnd);
-  // Choosing another transition abandons a running one, whose end is then never announced.
-  obs.on("CurrentSceneTransitionChanged", ({ transitionName }) => {
-    if (transitionName !== store.getState().transition) void noteEnd().catch(ignoreObsFailure);
-  });
-  obs.store.subscribe(({ status }) => status !== "ready" && setTransitioning(false));
+  followTransitions({ obs, toasts, store, rereadStage, learn });
 
   obs.on("SceneNameChanged", ({ oldSceneName: from, sceneName: to, sceneUuid }) => {
     const isOurs = store.getState().scenes.some(({ name, uuid }) => name === from && uuid === sceneUuid);

@@ -13,7 +13,7 @@ import { createSetup } from "./setup";
 import { createSwitching } from "./switching";
 
 export async function createScenes({ obs, pictures, ...core }: Core & { obs: ObsLink; pictures: Pictures }) {
-  const mirror = mirrorScenes(obs);
+  const mirror = mirrorScenes(obs, core.toasts);
   const { store } = mirror;
   const openList = <Entry>(format: CollectionListFormat<Entry>) => openCollectionList(core, store, format);
 

@@ -1,6 +1,7 @@
 import { until } from "../../shared/waiting";
 import { LinkInterrupted, type ObsEventType, type ObsLink } from "../obs";
-import { LONGEST_TRANSITION_MS, type ScenesMirror } from "./mirror";
+import type { ScenesMirror } from "./mirror";
+import { LONGEST_TRANSITION_MS } from "./transitions";
 
 /** How long OBS gets to carry out what it has already said yes to. */
 export const FOLLOW_THROUGH_MS = 2000;

@@ -50,6 +50,8 @@ export const scenes: typeof english = {
   switchRefused: "OBS hat nicht zu „{{name}}“ gewechselt.",
   previewRefused: "OBS hat „{{name}}“ nicht in die Vorschau gelegt.",
   transitionRefused: "Der Übergang wurde nicht gestartet. Prüfe die Vorschau und versuche es erneut.",
+  abandoned:
+    "Der Übergang wurde in OBS geändert, während er lief. Womöglich ist noch die vorige Szene zu sehen. Prüfe OBS.",
   studioModeRefused: "OBS hat den Studiomodus nicht geändert.",
   setupRefused: "OBS hat den Übergang nicht geändert.",
   collectionRefused: "OBS hat „{{name}}“ nicht geöffnet.",

@@ -48,6 +48,8 @@ export const scenes = {
   switchRefused: "OBS did not switch to “{{name}}”.",
   previewRefused: "OBS did not put “{{name}}” in preview.",
   transitionRefused: "The transition did not start. Check the preview and try again.",
+  abandoned:
+    "The transition was changed in OBS while it ran, so viewers may still see the scene before. Check OBS.",
   studioModeRefused: "OBS did not change studio mode.",
   setupRefused: "OBS did not change the transition.",
   collectionRefused: "OBS did not open “{{name}}”.",

@@ -16,6 +16,7 @@ export function switchingCases(lab) {
     await client.hears("SceneTransitionStarted", { transitionName: "Fade" });
     await client.settle();
     expect(await scenesOf(client)).toEqual({ program: "Gameplay", preview: null });
+    expect((await client.call("GetCurrentSceneTransitionCursor")).transitionCursor).toBeLessThan(1);
     expect(client.heard("SceneTransitionStarted")[0]).not.toHaveProperty("sceneName");
     expect(client.heard("CurrentProgramSceneChanged")).toEqual([]);
   });
@@ -30,6 +31,7 @@ export function switchingCases(lab) {
     await client.hears("SceneTransitionEnded");
     await client.call("SetCurrentProgramScene", { sceneName: "Empty" });
     await client.settle();
+    expect(await client.call("GetCurrentSceneTransitionCursor")).toEqual({ transitionCursor: 1 });
     expect(client.heard("SceneTransitionStarted")).toHaveLength(2);
     expect(client.heard("SceneTransitionEnded")).toHaveLength(1);
     expect(client.heard("CurrentProgramSceneChanged")).toMatchObject([{ sceneName: "Empty" }]);
