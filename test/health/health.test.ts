@@ -66,6 +66,18 @@ describe("figures", () => {
     expect(health.getState().verdict).toBe("noData");
   });
 
+  it("does not take a late reply for a dip, and keeps measuring on a link that always jitters", async () => {
+    const { health, pc } = await openLiveShow();
+    pc.delayReply("GetStreamStatus", 800, { times: 1 });
+    await pass(8000);
+    expect(health.getState().history.map((kbps) => Math.round(kbps / 1000))).toEqual([6, 6, 6]);
+    let replies = 0;
+    pc.delayReply("GetStreamStatus", () => (++replies % 3) * 300);
+    pc.service.stall();
+    await pass(9000);
+    expect(health.getState().verdict).toBe("noData");
+  });
+
   it("keeps two minutes of bitrates", async () => {
     const { health } = await openLiveShow();
     await pass(300_000);

@@ -7,19 +7,14 @@ import {
   stopsOnlyOnAFullHold,
 } from "./outputsSteps";
 
-const test = testConnectedTo(() => startRealObs({ canvas: { width: 640, height: 360 } }));
+// A stall shows only once the system's socket buffers are full, which takes a thin stream too long.
+const test = testConnectedTo(() => startRealObs({ canvas: { width: 640, height: 360 }, kbps: 20_000 }));
 
 test("on real OBS, a stream stops only on a hold, and a stalled or lost service is named", async ({
   page,
   obs,
 }) => {
   test.slow();
-  // A stall shows only once the system's socket buffers are full, which a thin stream takes too long to do.
-  await obs.call("SetProfileParameter", {
-    parameterCategory: "SimpleOutput",
-    parameterName: "VBitrate",
-    parameterValue: "20000",
-  });
   await stopsOnlyOnAFullHold(page, obs);
   await namesAStalledAndALostService(page, obs);
 });

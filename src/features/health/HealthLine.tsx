@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Label } from "../../components/Label";
 import { useHealth } from "./hooks";
 
@@ -17,8 +18,18 @@ export function HealthLine() {
     ? [words, atFault && known[atFault]]
     : [verdict !== "healthy" && words, ...Object.values(known)];
   return (
-    <Label size="caption" tabular numberOfLines={1} strong={hasTrouble} color={hasTrouble ? color : "quiet"}>
+    <Label
+      size="caption"
+      tabular
+      numberOfLines={1}
+      strong={hasTrouble}
+      color={hasTrouble ? color : "quiet"}
+      style={styles.line}
+    >
       {parts.filter(Boolean).join(" · ")}
     </Label>
   );
 }
+
+// Tight enough for all four figures on the narrowest phone.
+const styles = StyleSheet.create({ line: { letterSpacing: -0.35 } });

@@ -8,12 +8,22 @@ import { assess, kbpsOf, type Assessment, type PcReading } from "./figures";
 const POLL_MS = 2000;
 /** Trouble is judged over this many readings, so that its words stay long enough to be read. */
 const RECENT_READINGS = 4;
-/** Two readings closer than this make a wild bitrate. */
-const SHORTEST_SPAN_MS = 1000;
+const TOLERABLE_JITTER_MS = 100;
 /** Two minutes of bitrates. */
 export const HISTORY_LENGTH = 60;
 
 export type Health = Readable<Assessment & { history: number[] }>;
+
+/**
+ * A reading that comes hard on the last, or that Wi-Fi held up, would show a dip or a spike that never
+ * was. Only one late reading in a row is passed over, so a poor link still gets figures.
+ */
+function wouldDistort(last: StreamReading, next: StreamReading) {
+  const askedApartMs = next.askedAt - last.askedAt;
+  const answeredApartMs = next.at - last.at;
+  const isJittered = Math.abs(answeredApartMs - askedApartMs) > TOLERABLE_JITTER_MS;
+  return answeredApartMs < POLL_MS / 2 || (isJittered && askedApartMs < POLL_MS * 1.5);
+}
 
 export function createHealth({
   obs,
@@ -47,7 +57,7 @@ export function createHealth({
 
   function takeStreamReading(reading: StreamReading | null) {
     const last = stream.at(-1);
-    if (reading && last && reading.at - last.at < SHORTEST_SPAN_MS) return;
+    if (reading && last && wouldDistort(last, reading)) return;
     if (!reading || (last && reading.outputBytes < last.outputBytes)) stream = [];
     if (reading) stream = [...stream, reading].slice(-RECENT_READINGS);
     const kbps = streamPhase() === "reconnecting" ? 0 : kbpsOf(stream);

@@ -14,7 +14,7 @@ import { PROTOCOL } from "./requests";
 const POLL_MS = 2000;
 
 export type OutputStates = Record<OutputKind, Output>;
-export type StreamReading = ObsResponses["GetStreamStatus"] & { at: number };
+export type StreamReading = ObsResponses["GetStreamStatus"] & { askedAt: number; at: number };
 
 const ALL_OFF: OutputStates = { stream: OFF, record: OFF, replay: OFF, camera: OFF };
 
@@ -37,7 +37,7 @@ export function trackOutputs(obs: ObsLink) {
     }
     store.setState(states);
     const stream = statusOf("stream") as ObsResponses["GetStreamStatus"] | null;
-    streamReading.setState(stream && { ...stream, at: now }, true);
+    streamReading.setState(stream && { ...stream, askedAt, at: now }, true);
   }
 
   for (const kind of OUTPUT_KINDS) {
