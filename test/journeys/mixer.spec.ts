@@ -1,3 +1,5 @@
+import { METER_EVENTS } from "../../src/features/obs";
+import { PHONE } from "../support/browser";
 import { expect } from "../support/journey";
 import { startFakeObs } from "../support/obs";
 import { touchDown } from "../support/touch";
@@ -39,4 +41,39 @@ test("the mixer mutes, fades, scrolls, hides channels and outlives a lost link",
     await page.getByRole("tab", { name: "Control Room" }).tap();
     await expect.poll(() => lookOfMeter(page, MIC)).toBe("green");
   });
+});
+
+test("on a phone, meters flow only in view, and a missing microphone is picked by hand", async ({
+  page,
+  obs,
+}) => {
+  let wantsMeters = false;
+  page.on("websocket", (socket) =>
+    socket.on("framesent", ({ payload }) => {
+      const mask = JSON.parse(payload).d?.eventSubscriptions;
+      if (mask !== undefined) wantsMeters = (mask & METER_EVENTS) !== 0;
+    }),
+  );
+  await obs.call("RemoveInput", { inputName: MIC });
+  await page.setViewportSize({ ...PHONE, height: 640 });
+  await page.reload();
+
+  const micKey = page.getByRole("switch", { name: "Mute Mic" });
+  await page.getByRole("button", { name: "Choose the microphone" }).tap();
+  await page.getByRole("radio", { name: "Webcam" }).tap();
+  await micKey.tap();
+  await expect(micKey).toContainText("Muted");
+  await expect.poll(() => obs.received("SetInputMute")).toEqual([{ inputName: "Webcam", inputMuted: true }]);
+
+  await page.getByRole("tab", { name: "Studio" }).tap();
+  await expect(page.getByRole("switch", { name: "Mute Webcam" })).toBeChecked();
+  expect(wantsMeters).toBe(false);
+  await fader(page, "Desktop Audio").scrollIntoViewIfNeeded();
+  await expect.poll(() => lookOfMeter(page, "Desktop Audio")).toBe("green");
+  await page.getByRole("heading", { name: "Scenes" }).scrollIntoViewIfNeeded();
+  await expect.poll(() => wantsMeters).toBe(false);
+  await fader(page, "Desktop Audio").scrollIntoViewIfNeeded();
+  await expect.poll(() => wantsMeters).toBe(true);
+  await page.getByRole("tab", { name: "Settings" }).tap();
+  await expect.poll(() => wantsMeters).toBe(false);
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { radius, themedStyles } from "../../app/theme";
@@ -6,11 +5,12 @@ import { THUMB_WIDTH, TRACK_HEIGHT } from "../../components/Slider";
 import { useSize } from "../../shared/useSize";
 import { ChannelRow, ROW_HEIGHT, TRACK } from "./ChannelRow";
 import { Meters } from "./Meters";
+import { useIsOnScreen } from "./useIsOnScreen";
 
 /** Three layers: the tracks, the meters of the rows in view, and the rows with their faders on top. */
 export function ChannelList({ names }: { names: string[] }) {
   const styles = useStyles();
-  const isFocused = useIsFocused();
+  const [isOnScreen, frame] = useIsOnScreen();
   const [{ height }, onFrameLayout] = useSize();
   const [{ width }, onContentLayout] = useSize();
   const [scrolledRows, setScrolledRows] = useState(0);
@@ -20,35 +20,41 @@ export function ChannelList({ names }: { names: string[] }) {
   const meterWidth = width - TRACK.left - TRACK.right - THUMB_WIDTH - 1;
 
   return (
-    <ScrollView
-      nestedScrollEnabled
-      alwaysBounceVertical={false}
-      scrollEventThrottle={16}
-      onLayout={onFrameLayout}
-      onScroll={({ nativeEvent }) =>
-        setScrolledRows(Math.ceil((nativeEvent.contentOffset.y - TRACK.top - TRACK_HEIGHT) / ROW_HEIGHT))
-      }
-    >
-      <View onLayout={onContentLayout}>
-        {names.map((name, row) => (
-          <View key={name} testID={`meter-${name}`} style={[styles.track, { marginTop: row * ROW_HEIGHT }]} />
-        ))}
-        {isFocused && meterWidth > 0 && (
-          <Meters
-            names={names.slice(firstRow, firstRow + rowsInView)}
-            firstRow={firstRow}
-            width={meterWidth}
-          />
-        )}
-        {names.map((name) => (
-          <ChannelRow key={name} name={name} />
-        ))}
-      </View>
-    </ScrollView>
+    <View ref={frame} onLayout={onFrameLayout} style={styles.frame}>
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setScrolledRows(Math.ceil((nativeEvent.contentOffset.y - TRACK.top - TRACK_HEIGHT) / ROW_HEIGHT))
+        }
+      >
+        <View onLayout={onContentLayout}>
+          {names.map((name, row) => (
+            <View
+              key={name}
+              testID={`meter-${name}`}
+              style={[styles.track, { marginTop: row * ROW_HEIGHT }]}
+            />
+          ))}
+          {isOnScreen && meterWidth > 0 && (
+            <Meters
+              names={names.slice(firstRow, firstRow + rowsInView)}
+              firstRow={firstRow}
+              width={meterWidth}
+            />
+          )}
+          {names.map((name) => (
+            <ChannelRow key={name} name={name} />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1 },
   track: {
     position: "absolute",
     ...TRACK,

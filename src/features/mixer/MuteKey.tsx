@@ -6,14 +6,14 @@ import { Icon } from "../../components/Icon";
 import { KeyFace } from "../../components/KeyFace";
 import { Tappable } from "../../components/Tappable";
 import { useObsReady } from "../obs";
-import { deviceIn, FLOOR_DB, inputIn, type Slot } from "./channels";
+import { FLOOR_DB, inputIn, type Slot } from "./channels";
 import { useDesk, useIsMuted, useMixer, useVolumeDb } from "./hooks";
 import { soundIcon } from "./icons";
 import { PickSheet } from "./PickSheet";
 
 const ICON_COLORS = { muted: "danger", turnedDown: "warning", on: "healthy" } as const;
 
-function InputKey({ slot, name, onRepick }: { slot: Slot; name: string; onRepick?: () => void }) {
+function InputKey({ slot, name }: { slot: Slot; name: string }) {
   const { t } = useTranslation();
   const { setMuted } = useMixer();
   const isReady = useObsReady();
@@ -29,7 +29,6 @@ function InputKey({ slot, name, onRepick }: { slot: Slot; name: string; onRepick
       accessibilityHint={name}
       disabled={!isReady}
       onPress={() => setMuted(name, !isMuted)}
-      onLongPress={onRepick}
       style={styles.key}
     >
       <KeyFace
@@ -47,16 +46,14 @@ export function MuteKey({ slot }: { slot: Slot }) {
   const { t } = useTranslation();
   const isReady = useObsReady();
   const name = useDesk((desk, picks) => inputIn(desk, picks, slot));
-  const hasDevice = useDesk((desk) => deviceIn(desk, slot) !== undefined);
   const [isPicking, setPicking] = useState(false);
-  const startPicking = () => setPicking(true);
   return (
     <>
       {name === undefined ? (
         <Tappable
           label={t(`mixer.pick.${slot}`)}
           disabled={!isReady}
-          onPress={startPicking}
+          onPress={() => setPicking(true)}
           style={styles.key}
         >
           <KeyFace
@@ -66,7 +63,7 @@ export function MuteKey({ slot }: { slot: Slot }) {
           />
         </Tappable>
       ) : (
-        <InputKey slot={slot} name={name} onRepick={hasDevice ? undefined : startPicking} />
+        <InputKey slot={slot} name={name} />
       )}
       {isPicking && <PickSheet slot={slot} onClose={() => setPicking(false)} />}
     </>

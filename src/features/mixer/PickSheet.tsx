@@ -28,7 +28,7 @@ export function PickSheet({ slot, onClose }: { slot: Slot; onClose: () => void }
           {names.map((name) => (
             <Row
               key={name}
-              icon={soundIcon(slot)}
+              icon={soundIcon(name === picked ? slot : undefined)}
               title={name}
               chosen={name === picked}
               onPress={() => choose(name)}

@@ -25,6 +25,7 @@ export const mixer: typeof english = {
   keysFooter: "OBS hat dafür kein globales Gerät, also wählst du, was sie stummschalten.",
   slot: { mic: "Mikro", desktop: "Desktop" },
   pick: { mic: "Mikrofon auswählen", desktop: "Desktop-Audio auswählen" },
-  pickFooter: "Die Taste schaltet diesen Eingang stumm. Halte sie gedrückt, um das später zu ändern.",
+  pickFooter:
+    "Die Taste schaltet diesen Eingang stumm. Ändern kannst du das später im Mixer unter Kanäle auswählen.",
   unpicked: "Wählen…",
 };

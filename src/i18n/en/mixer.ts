@@ -23,6 +23,6 @@ export const mixer = {
   keysFooter: "OBS has no global device for these, so you choose what they mute.",
   slot: { mic: "Mic", desktop: "Desktop" },
   pick: { mic: "Choose the microphone", desktop: "Choose the desktop audio" },
-  pickFooter: "The button mutes this input. To change it later, hold the button.",
+  pickFooter: "The button mutes this input. You can change it later in the mixer, under Choose channels.",
   unpicked: "Choose…",
 };
