@@ -1,6 +1,5 @@
+import { codeSoFar, trialDaysLeft } from "@scenelamp/contract/wording";
 import { expect, test } from "vitest";
-import { codeSoFar } from "../../src/features/account/code";
-import { trialDaysLeft } from "../../src/features/account/trial";
 
 test.each([
   ["48", "48"],

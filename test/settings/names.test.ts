@@ -1,6 +1,6 @@
 import { titleRule } from "@scenelamp/contract/input";
+import { shortAddress, titleForLink, titleForSound } from "@scenelamp/contract/wording";
 import { expect, test } from "vitest";
-import { shortAddress, titleForLink, titleForSound } from "../../src/features/settings/names";
 
 test.each([
   ["https://www.example.com/", "example.com", "example.com"],

@@ -1,10 +1,10 @@
 import { CODE_LENGTH } from "@scenelamp/contract/input";
+import { codeSoFar } from "@scenelamp/contract/wording";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { radius, space, themedStyles, typeScale, useScheme } from "../../app/theme";
 import { Label } from "../../components/Label";
-import { codeSoFar } from "./code";
 
 interface CodeFieldProps {
   code: string;

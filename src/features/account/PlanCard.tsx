@@ -1,4 +1,5 @@
 import { TRIAL_DAYS, type Account as Profile } from "@scenelamp/contract/account";
+import { trialDaysLeft } from "@scenelamp/contract/wording";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { radius, space, themedStyles } from "../../app/theme";
@@ -6,7 +7,7 @@ import { Group } from "../../components/Group";
 import { Label } from "../../components/Label";
 import { Tag } from "../../components/Tag";
 import { useFormats } from "../../i18n/formats";
-import { describeStanding, trialDaysLeft } from "./trial";
+import { describeStanding } from "./trial";
 
 const TONE_OF_PLAN = { trial: "accent", active: "healthy", expired: "neutral" } as const;
 

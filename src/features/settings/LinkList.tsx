@@ -1,4 +1,5 @@
 import { MAX_LENGTH, urlRule } from "@scenelamp/contract/input";
+import { shortAddress, shorten, titleForLink } from "@scenelamp/contract/wording";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -10,7 +11,6 @@ import { useInput } from "../../shared/useInput";
 import { EditableList, type RowSheetProps } from "./EditableList";
 import { FormSheet } from "./FormSheet";
 import { useSettings } from "./hooks";
-import { shortAddress, shorten, titleForLink } from "./names";
 import { PasteButton } from "./PasteButton";
 import { useTitle } from "./useTitle";
 

@@ -1,4 +1,5 @@
 import { MAX_LENGTH, pathRule } from "@scenelamp/contract/input";
+import { fileNameOf, shorten, titleForSound } from "@scenelamp/contract/wording";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
@@ -7,7 +8,6 @@ import { useInput } from "../../shared/useInput";
 import { EditableList, type RowSheetProps } from "./EditableList";
 import { FormSheet } from "./FormSheet";
 import { useSettings } from "./hooks";
-import { fileNameOf, shorten, titleForSound } from "./names";
 import { PasteButton } from "./PasteButton";
 import { useTitle } from "./useTitle";
 

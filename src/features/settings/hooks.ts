@@ -1,10 +1,10 @@
 import type { SyncState } from "@scenelamp/contract/client";
 import type { Settings as Values } from "@scenelamp/contract/settings";
+import { shortAddress } from "@scenelamp/contract/wording";
 import { openBrowserAsync } from "expo-web-browser";
 import { useStore } from "zustand";
 import { featureContext } from "../../shared/featureContext";
 import { useAccount, useAccountState } from "../account";
-import { shortAddress } from "./names";
 import type { Settings } from "./settings";
 
 export const [SettingsContext, useSettings] = featureContext<Settings>("settings");

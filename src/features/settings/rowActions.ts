@@ -1,7 +1,7 @@
 import type { RowValues, SettingsEditor } from "@scenelamp/contract/client";
 import { MAX_LIST_LENGTH, type ListName, type Row } from "@scenelamp/contract/settings";
+import { shorten } from "@scenelamp/contract/wording";
 import type { Toasts } from "../../shared/toasts";
-import { shorten } from "./names";
 
 const UNDO_TOPIC = "deletedRow.";
 

@@ -1,3 +1,4 @@
+import { sharedGerman } from "@scenelamp/contract/wording";
 import type { account as english } from "../en/account";
 
 export const account: typeof english = {
@@ -52,15 +53,8 @@ export const account: typeof english = {
   },
   signedIn: "Du bist angemeldet.",
   failures: {
-    unreachable: "Der Server ist nicht erreichbar. Prüfe deine Internetverbindung und versuche es erneut.",
-    server: "Der Server konnte das gerade nicht erledigen. Versuche es gleich noch einmal.",
-    codeWrong: "Der Code stimmt nicht. Prüfe die neueste Mail und versuche es erneut.",
-    codeExpired: "Der Code gilt nicht mehr. Fordere einen neuen an.",
-    mailFailed: "Die Mail konnte nicht gesendet werden. Prüfe die Adresse und versuche es erneut.",
+    ...sharedGerman.failures,
     demo: "In der Demo gibt es keine echten Konten. Verlasse die Demo, um dich anzumelden.",
-    unauthorized: "Deine Anmeldung ist beendet. Melde dich zuerst erneut an.",
-    wait_one: "Zu viele Versuche. Versuche es in einer Minute erneut.",
-    wait_other: "Zu viele Versuche. Versuche es in {{count}} Minuten erneut.",
   },
   plan: { trial: "Testphase", active: "Aktiv", expired: "Abgelaufen" },
   daysLeft_one: "Noch 1 Tag in deiner Testphase",

@@ -1,3 +1,4 @@
+import { sharedGerman } from "@scenelamp/contract/wording";
 import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
@@ -87,18 +88,5 @@ export const settings: typeof english = {
       invalid: "Nur auf diesem Gerät: Der Server hat es abgelehnt.",
     },
   },
-  problems: {
-    required: "Fülle dieses Feld aus.",
-    tooLong: "Das ist zu lang.",
-    emailInvalid: "Gib eine E-Mail-Adresse ein, etwa du@example.com.",
-    codeInvalid: "Der Code hat sechs Ziffern.",
-    channelInvalid:
-      "Gib einen Kanalnamen oder seinen twitch.tv-Link ein. Namen haben nur Buchstaben, Ziffern und _.",
-    urlInvalid: "Gib eine Webadresse ein, etwa example.com/seite.",
-    urlNotWeb: "Nur http- und https-Adressen lassen sich öffnen.",
-    pathNotAbsolute: "Gib den ganzen Pfad der Datei ein, etwa C:\\Users\\Du\\Music\\Tröte.mp3.",
-    pathOnNetwork: "Dateien auf Netzwerkfreigaben werden nicht abgespielt. Kopiere sie zuerst auf den PC.",
-    playerIdInvalid: "Gib die Nummer deines Profils oder einen Link dorthin ein.",
-    playerIdIsSteam: "Das ist eine Steam-ID. Nimm die kürzere Nummer deines Age-of-Empires-Profils.",
-  },
+  problems: sharedGerman.problems,
 };

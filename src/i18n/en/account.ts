@@ -1,3 +1,5 @@
+import { sharedEnglish } from "@scenelamp/contract/wording";
+
 export const account = {
   title: "Account",
   signInTitle: "Sign in",
@@ -46,15 +48,8 @@ export const account = {
   },
   signedIn: "You are signed in.",
   failures: {
-    unreachable: "The server could not be reached. Check your internet connection and try again.",
-    server: "The server could not do that just now. Try again in a moment.",
-    codeWrong: "That code is not right. Check the newest mail and try again.",
-    codeExpired: "That code no longer works. Ask for a new one.",
-    mailFailed: "The mail could not be sent. Check the address and try again.",
+    ...sharedEnglish.failures,
     demo: "The demo has no real accounts. Leave the demo to sign in.",
-    unauthorized: "Your sign-in has ended. Sign in again first.",
-    wait_one: "Too many tries. Try again in a minute.",
-    wait_other: "Too many tries. Try again in {{count}} minutes.",
   },
   plan: { trial: "Trial", active: "Active", expired: "Trial ended" },
   daysLeft_one: "1 day left in your trial",

@@ -1,3 +1,5 @@
+import { sharedEnglish } from "@scenelamp/contract/wording";
+
 export const settings = {
   lists: "Shortcuts and deck",
   deviceOnly: "Kept on this device. They join your account when you sign in.",
@@ -84,17 +86,5 @@ export const settings = {
       invalid: "On this device only: the server did not accept it.",
     },
   },
-  problems: {
-    required: "Fill this in.",
-    tooLong: "That is too long.",
-    emailInvalid: "Enter an email address, such as you@example.com.",
-    codeInvalid: "The code has six digits.",
-    channelInvalid: "Enter a channel name or its twitch.tv link. Names have only letters, digits and _.",
-    urlInvalid: "Enter a web address, such as example.com/page.",
-    urlNotWeb: "Only http and https addresses can be opened.",
-    pathNotAbsolute: "Enter the file’s whole path, such as C:\\Users\\You\\Music\\Air horn.mp3.",
-    pathOnNetwork: "Files on a network share are not played. Copy it to the PC first.",
-    playerIdInvalid: "Enter the number of your profile, or a link to it.",
-    playerIdIsSteam: "That is a Steam ID. Use the shorter number of your Age of Empires profile.",
-  },
+  problems: sharedEnglish.problems,
 };
