@@ -15,7 +15,7 @@ import { serverFrameSchema } from "@scenelamp/contract/socket";
 import { createStore } from "zustand/vanilla";
 import { createHistory, type History } from "../editing/history";
 import { hasUnsent, openOutbox, type Outbox } from "../editing/outbox";
-import { SIGNED_IN_KEY } from "./signedInAs";
+import { SIGNED_IN_KEY, UNKNOWN_ACCOUNT } from "./signedInAs";
 
 interface Workspace {
   sync: Sync;
@@ -104,11 +104,12 @@ export function createSession({ api, dial, storage, newId }: SessionNeeds) {
   function lapse() {
     halt();
     const known = current();
-    if (known) become({ ...known, status: "lapsed" });
-    else if (store.getState().status !== "signedOut") leave();
+    if (known) return become({ ...known, status: "lapsed" });
+    if (storage.getItem(SIGNED_IN_KEY)) storage.setItem(SIGNED_IN_KEY, UNKNOWN_ACCOUNT);
+    if (store.getState().status !== "signedOut") become({ status: "signedOut" });
   }
 
-  function leave(farewell?: Farewell) {
+  function leave(farewell: Farewell) {
     halt();
     current()?.workspace.outbox.discard();
     storage.removeItem(SIGNED_IN_KEY);
@@ -152,7 +153,7 @@ export function createSession({ api, dial, storage, newId }: SessionNeeds) {
     async signIn(email: string, code: string) {
       await api.request(routes.signInWithCookie(email, code));
       // Until the server has said whose the new cookie is, no tab may use it.
-      storage.setItem(SIGNED_IN_KEY, "");
+      storage.setItem(SIGNED_IN_KEY, UNKNOWN_ACCOUNT);
       await check();
     },
     async signOut() {

@@ -45,7 +45,7 @@
   grid-template-columns: minmax(0, 1fr);
   place-items: center;
   padding: 15px;
-  overflow: clip;
+  overflow-x: clip;
   border-radius: var(--radius-hero);
   background:
     radial-gradient(closest-side, color-mix(in srgb, var(--accent) 14%, transparent), transparent),
@@ -105,12 +105,12 @@
 }
 
 /* The selected tile's controls float over the page, so the tile stays in sight. */
-@media (width < 720px) {
+@media (width < 1100px) {
   .stage {
     padding-inline: 2px;
   }
-  .editor:has(.tilePanel) {
-    padding-bottom: 180px;
+  .editor:has(.tilePanel) .library {
+    margin-bottom: 180px;
   }
   .tilePanel {
     position: fixed;
@@ -128,20 +128,27 @@
 
 @media (width >= 720px) {
   .editor {
+    --side: 320px;
     --in-view: calc(100svh - var(--header) - var(--tab-bar) - 32px);
-    grid-template: "stage controls" auto "stage inspector" auto "stage library" 1fr / minmax(0, 1fr) 320px;
+    grid-template: "stage controls" auto "stage inspector" auto "stage library" 1fr / minmax(0, 1fr) var(
+        --side
+      );
   }
   .stage {
     position: sticky;
     top: calc(var(--header) + 16px);
     min-height: var(--in-view);
   }
-  .tilePanel + .arranged {
-    display: none;
+  .tilePanel {
+    right: var(--gutter);
+    left: calc(100% - var(--gutter) - var(--side));
   }
 }
 
 @media (width >= 1100px) {
+  .tilePanel + .arranged {
+    display: none;
+  }
   .editor {
     --side: clamp(290px, 22vw, 340px);
     grid-template:

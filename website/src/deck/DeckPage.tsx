@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { flushSync } from "react-dom";
 import { useTranslation } from "react-i18next";
 import { IoGrid } from "react-icons/io5";
 import { useReadOnly, useSettings, useWorkspace } from "../account/hooks";
@@ -11,7 +12,7 @@ import { Library } from "./Library";
 import { Phone, type Orientation } from "./Phone";
 import { ArrangedPanel, StarterPanel } from "./StandingPanels";
 import { TileGrid } from "./TileGrid";
-import { TilePanel } from "./TilePanel";
+import { scrollClearOf, TilePanel } from "./TilePanel";
 import { shownTiles, type NamedTile } from "./tiles";
 
 export function DeckPage() {
@@ -20,6 +21,7 @@ export function DeckPage() {
   const isReadOnly = useReadOnly();
   const actions = deckActions(useWorkspace());
   const [orientation, setOrientation] = useState<Orientation>("portrait");
+  const tilePanel = useRef<HTMLElement>(null);
   const [selectedId, select] = useState<string | null>(null);
   // A deck without tiles is the starter deck, so an empty one exists only here, until its first tile.
   const [isBlank, setBlank] = useState(false);
@@ -31,6 +33,11 @@ export function DeckPage() {
   useTitle(t("site.tabs.deck"));
 
   const move = (tile: NamedTile, to: number) => select(actions.move(tile, to));
+
+  function selectInSight(id: string | null, pressed?: Element | null) {
+    flushSync(() => select(id));
+    if (pressed && tilePanel.current) scrollClearOf(tilePanel.current, pressed);
+  }
 
   function removeAndGoOn(tile: NamedTile) {
     const index = tiles.indexOf(tile);
@@ -63,7 +70,7 @@ export function DeckPage() {
                 geometry={geometry}
                 scale={scale}
                 selectedId={selected?.id ?? null}
-                onSelect={select}
+                onSelect={selectInSight}
                 onMove={move}
                 onRemove={removeAndGoOn}
               />
@@ -74,6 +81,7 @@ export function DeckPage() {
       <div className={css.inspector}>
         {selected && (
           <TilePanel
+            ref={tilePanel}
             tile={selected}
             place={place}
             total={tiles.length}

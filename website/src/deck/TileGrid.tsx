@@ -17,9 +17,11 @@ const NEAR_EDGES = { threshold: { x: 0, y: 0.1 } };
 const silent = () => undefined;
 const NO_ANNOUNCEMENTS = { onDragStart: silent, onDragOver: silent, onDragEnd: silent, onDragCancel: silent };
 
+const buttonOf = ({ target }: SyntheticEvent) => (target as Element).closest("button");
+
 interface TileGridProps extends Carried {
   selectedId: string | null;
-  onSelect: (id: string | null) => void;
+  onSelect: (id: string | null, pressed?: Element | null) => void;
   onRemove: (tile: NamedTile) => void;
 }
 
@@ -41,8 +43,7 @@ export function TileGrid({ selectedId, onSelect, onRemove, ...carried }: TileGri
     if (document.activeElement === document.body) selected?.focus({ preventScroll: true });
   }, [selectedId]);
 
-  const tileOf = ({ target }: SyntheticEvent) =>
-    tiles.find(({ id }) => id === (target as Element).closest("button")?.value);
+  const tileOf = (event: SyntheticEvent) => tiles.find(({ id }) => id === buttonOf(event)?.value);
 
   function onKeyDown(event: KeyboardEvent) {
     const tile = tileOf(event);
@@ -67,7 +68,7 @@ export function TileGrid({ selectedId, onSelect, onRemove, ...carried }: TileGri
         data-testid="preview-grid"
         className={css.grid}
         style={{ height: Math.max(0, ...[...boxes.values()].map(({ top, height }) => top + height)) }}
-        onClick={(event) => onSelect(tileOf(event)?.id ?? null)}
+        onClick={(event) => onSelect(tileOf(event)?.id ?? null, buttonOf(event))}
         onKeyDown={onKeyDown}
         onBlur={onBlur}
       >

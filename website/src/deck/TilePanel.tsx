@@ -1,4 +1,5 @@
 import { TILE_SIZES, type Tile } from "@scenelamp/contract/settings";
+import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { IoArrowBack, IoArrowForward, IoClose, IoTrashOutline } from "react-icons/io5";
 import { useSyncState } from "../account/hooks";
@@ -10,7 +11,17 @@ import { TILE_ICONS } from "../icons";
 import css from "./DeckPage.module.css";
 import type { NamedTile } from "./tiles";
 
+const CLEARANCE = 16;
+
+/** On a phone the panel floats over the page, and may come up over the very tile that was tapped. */
+export function scrollClearOf(panel: Element, tile: Element) {
+  const [above, below] = [panel.getBoundingClientRect(), tile.getBoundingClientRect()];
+  const covered = below.bottom + CLEARANCE - above.top;
+  if (covered > 0 && above.left < below.right && below.left < above.right) scrollBy({ top: covered });
+}
+
 interface TilePanelProps {
+  ref: Ref<HTMLElement>;
   tile: NamedTile;
   place: number;
   total: number;
@@ -20,11 +31,11 @@ interface TilePanelProps {
   onClose: () => void;
 }
 
-export function TilePanel({ tile, place, total, onResize, onMove, onRemove, onClose }: TilePanelProps) {
+export function TilePanel({ ref, tile, place, total, onResize, onMove, onRemove, onClose }: TilePanelProps) {
   const { t } = useTranslation();
   const refusal = useSyncState((state) => state.refused.get(tile.id));
   return (
-    <section aria-label={t("deck.selected")} className={`${css.panel} ${css.tilePanel}`}>
+    <section ref={ref} aria-label={t("deck.selected")} className={`${css.panel} ${css.tilePanel}`}>
       <div className={css.tileHeading}>
         <IconWell icon={TILE_ICONS[tile.kind]} />
         <div>

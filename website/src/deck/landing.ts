@@ -30,14 +30,16 @@ function nearest(landings: (Corner & { to: number })[], { left, top }: Corner, f
   )[0]?.to;
 }
 
-const rowAt = (top: number, { cellHeight, gap }: DeckGeometry) => Math.round(top / (cellHeight + gap));
-
 /**
  * The place in the order at which a dragged tile lands nearest to where it is held. It does not depend on
  * how the others have made way, so tiles of different sizes never flicker back and forth.
  */
-export const placeAt = (tiles: Sized[], from: number, corner: Corner, geometry: DeckGeometry) =>
-  nearest(landingsNear(tiles, from, rowAt(corner.top, geometry), geometry), corner, from) ?? from;
+export function placeAt(tiles: Sized[], from: number, corner: Corner, geometry: DeckGeometry) {
+  const heldRow = Math.round(corner.top / (geometry.cellHeight + geometry.gap));
+  const isUnderAll = packTiles(tiles, geometry.columns).every(({ row, rows }) => row + rows <= heldRow);
+  if (isUnderAll) return tiles.length - 1;
+  return nearest(landingsNear(tiles, from, heldRow, geometry), corner, from) ?? from;
+}
 
 /** The place in the order that takes a tile up (-1) or down (1) the grid. */
 export function placeInNextRow(tiles: Sized[], from: number, direction: number, geometry: DeckGeometry) {
