@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 import { startServer } from "./server";
-import { change, general } from "./server/edits";
 import { enterMailedCode } from "./signIn";
 
 const WEBSITE_BUILD = resolve("website/dist");
@@ -24,24 +23,3 @@ export const saveStatus = (page) => page.getByTestId("save-status");
 export const previewTiles = (page) => page.getByTestId("preview-tile");
 export const choice = (page, name: string) => page.getByRole("radio", { name, exact: true });
 export const openTab = (page, name: string) => page.getByRole("link", { name, exact: true }).click();
-
-export const newMessage = (id: string, text: string, order: number) =>
-  change("quickMessages", id, { text, order });
-
-/** Something of each kind to make tiles from, as a device would have synced it. */
-export const MATERIAL = [
-  general({
-    sceneNames: ["Starting Soon", "Gameplay", "Just Chatting", "Be Right Back"],
-    lights: [{ id: "light:1", name: "Key light" }],
-  }),
-  change("sounds", "horn", { title: "Air horn", pcFilePath: "C:\\Sounds\\Air horn.mp3", order: 1 }),
-  change("sounds", "claps", { title: "Applause", pcFilePath: "C:\\Sounds\\Applause.mp3", order: 2 }),
-  newMessage("gg", "GG", 1),
-  newMessage("raid", "Welcome in, raiders!", 2),
-  change("links", "ladder", {
-    title: "Ladder",
-    url: "https://example.com/ladder",
-    favourite: true,
-    order: 1,
-  }),
-];

@@ -1,0 +1,59 @@
+import AxeBuilder from "@axe-core/playwright";
+import { button, expect, field } from "../support/journey";
+import { enterMailedCode } from "../support/signIn";
+import { choice, openTab, previewTiles } from "../support/website";
+import { test } from "./websiteSteps";
+
+const PUBLIC_PAGES = ["/", "/privacy", "/nowhere", "/sign-up"];
+const EDITOR_PAGES = ["/deck", "/sounds", "/links", "/messages", "/account"];
+
+async function expectNoViolations(page) {
+  await page.locator("h1").waitFor();
+  for (const colorScheme of ["light", "dark"]) {
+    await page.emulateMedia({ colorScheme });
+    // The site has no frames, which is all that the slower default mode is for.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect.soft(found, `${page.url()} in ${colorScheme}`).toEqual([]);
+  }
+}
+
+test("every page passes axe in light and dark, and fits a small phone in German", async ({
+  page,
+  server,
+  device,
+}) => {
+  test.slow();
+  for (const path of PUBLIC_PAGES) {
+    await page.goto(server.url + path);
+    await expectNoViolations(page);
+  }
+  await openTab(page, "Sign in");
+  await field(page, "Email").fill(device.email);
+  await button(page, "Send code").click();
+  await field(page, "Code").waitFor();
+  await expectNoViolations(page);
+  await enterMailedCode(page, server, device.email);
+
+  await previewTiles(page).first().click();
+  await expectNoViolations(page);
+  for (const tab of ["Account", "Sounds", "Messages", "Links"]) {
+    await openTab(page, tab);
+    await expectNoViolations(page);
+  }
+  await button(page, "Add link").click();
+  await button(page, "Save").click();
+  await expectNoViolations(page);
+
+  await page.goto(server.url);
+  await choice(page, "Light").check();
+  await choice(page, "Deutsch").check();
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (const path of [...PUBLIC_PAGES, ...EDITOR_PAGES]) {
+    await page.goto(server.url + path);
+    await page.locator("h1").waitFor();
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), path).toBeLessThanOrEqual(360);
+  }
+  await expect(page).toHaveTitle("Konto · Scenelamp");
+  await expect(page.locator("body")).toHaveCSS("background-color", "rgb(245, 239, 229)");
+});
