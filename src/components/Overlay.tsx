@@ -1,55 +1,56 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, themedStyles } from "../app/theme";
 import { KeyboardRoom } from "./KeyboardRoom";
+import { ModalWindow } from "./ModalWindow";
 import { ToastHost } from "./ToastHost";
 
-interface OverlayProps {
-  label: string;
+interface StageProps {
   atBottom?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
 
-/** The dimmed layer under a sheet or a confirmation. */
-export function Overlay({ label, atBottom, onDismiss, children }: OverlayProps) {
+function Stage({ atBottom, onDismiss, children }: StageProps) {
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={useReducedMotion() ? "none" : "fade"}
-      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onDismiss}
+    <View
+      onAccessibilityEscape={onDismiss}
+      collapsable={false}
+      style={[
+        styles.stage,
+        atBottom ? styles.bottom : { paddingBottom: bottom + space.xl },
+        { paddingTop: top + space.lg, paddingLeft: left, paddingRight: right },
+      ]}
     >
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardRoom>
-          <View
-            style={[
-              styles.stage,
-              atBottom ? styles.bottom : styles.middle,
-              { paddingTop: top + space.lg, paddingLeft: left, paddingRight: right },
-            ]}
-          >
-            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-            {children}
-            <ToastHost />
-          </View>
-        </KeyboardRoom>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      {children}
+      <ToastHost />
+    </View>
+  );
+}
+
+/** The dimmed layer under a sheet or a confirmation. */
+export function Overlay({ label, ...stage }: StageProps & { label: string }) {
+  return (
+    <ModalWindow label={label} onDismiss={stage.onDismiss}>
+      <GestureHandlerRootView style={useStyles().scrim}>
+        {/* It covers the whole window, so its insets are not those of the screen that opened it. */}
+        <SafeAreaProvider>
+          <KeyboardRoom>
+            <Stage {...stage} />
+          </KeyboardRoom>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: "center" },
+  stage: { flex: 1, alignItems: "center", justifyContent: "center" },
   bottom: { justifyContent: "flex-end" },
-  middle: { justifyContent: "center", paddingBottom: space.xl },
 }));
