@@ -34,6 +34,7 @@ export function Label({
         centered && styles.centered,
         tabular && styles.tabular,
         style,
+        rest.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
@@ -43,4 +44,6 @@ const styles = StyleSheet.create({
   strong: { fontWeight: "600" },
   centered: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
+  // A fixed line never fits a box that rounding made a hair lower, and iOS then shrinks the text to 4 pt.
+  fitted: { lineHeight: undefined },
 });

@@ -84,6 +84,6 @@ export function EntryFields({
 
 const styles = StyleSheet.create({
   place: { flexDirection: "row", gap: space.md },
-  address: { flex: 3 },
-  port: { flex: 1, minWidth: 92 },
+  address: { flex: 1 },
+  port: { width: "25%", minWidth: 92 },
 });

@@ -74,7 +74,8 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     alignSelf: "center",
     gap: space.sm,
-    maxWidth: "100%",
+    width: "100%",
+    maxWidth: 520,
     padding: space.sm,
     borderWidth: 1,
     borderColor: colors.line,
@@ -84,6 +85,8 @@ const useStyles = themedStyles((colors) => ({
   },
   message: {
     flexDirection: "row",
+    // Beside the button, it takes nearly all the spare room.
+    flexGrow: 100,
     flexShrink: 1,
     alignItems: "center",
     gap: space.md,

@@ -31,7 +31,11 @@ function Stage({ icon, title, detail, children }: StageProps) {
   // Not centred by its content, or a notice that comes late would move the buttons.
   const paddingTop = Math.max(space.xl, (useWindowDimensions().height - ROOM_FOR_CONTENT) / 2);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.stage, { paddingTop }]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.stage, { paddingTop }]}
+    >
       {icon ? (
         <IconWell name={icon} size={EMBLEM_SIZE} />
       ) : (
