@@ -4,9 +4,13 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as SecureStore from "expo-secure-store";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createStore } from "zustand/vanilla";
 import type { DeviceServices, Haptic } from "../shared/device";
+import { partedStore } from "../shared/partedStore";
+
+/** Android cannot read back a row of over 2 MB, and a character takes up to three bytes. */
+const LONGEST_ROW = Platform.OS === "android" ? 500_000 : Infinity;
 
 const HAPTICS: Record<Haptic, () => Promise<void>> = {
   tap: () => Haptics.selectionAsync(),
@@ -29,7 +33,7 @@ export function deviceServices(): DeviceServices {
   return {
     foreground,
     online,
-    storage: { get: AsyncStorage.getItem, set: AsyncStorage.setItem, remove: AsyncStorage.removeItem },
+    storage: partedStore(AsyncStorage, LONGEST_ROW),
     secrets: {
       get: SecureStore.getItemAsync,
       set: SecureStore.setItemAsync,
