@@ -12,8 +12,6 @@ import { Label } from "./Label";
 import { useIsTopLayer } from "./layers";
 import { NOTICE_TONES } from "./Notice";
 
-const TAB_BAR_CLEARANCE = 64;
-
 function ToastView({ toast }: { toast: ShownToast }) {
   const { t } = useTranslation();
   const { toasts } = useCore();
@@ -45,7 +43,7 @@ export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   if (!useIsTopLayer()) return null;
   return (
-    <View style={[styles.host, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View style={[styles.host, { bottom: bottom + space.xs }]}>
       {shown.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
@@ -74,6 +72,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
     boxShadow: `0 6px 24px -6px ${colors.scrim}`,
   },
-  text: { flex: 1, paddingLeft: 10, paddingVertical: 14 },
+  text: { flex: 1, minWidth: 0, paddingLeft: 10, paddingVertical: 14 },
   action: { paddingHorizontal: space.sm },
 }));
