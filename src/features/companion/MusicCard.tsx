@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { useSize } from "../../shared/useSize";
@@ -17,9 +16,10 @@ export function MusicCard() {
   const [{ width }, onLayout] = useSize();
   const [isOpen, setOpen] = useState(false);
   return (
-    <View style={styles.frame} onLayout={onLayout}>
+    <>
       <Card
         testID="music-card"
+        onLayout={onLayout}
         icon="musical-notes"
         iconColor={hasPlayer ? "accent" : "quiet"}
         title={title}
@@ -32,13 +32,10 @@ export function MusicCard() {
             {hasPlayer && width >= WIDTH_FOR_TWO_BUTTONS && <IconButton color="ink" {...next} />}
           </>
         }
-      />
-      <ProgressLine />
+      >
+        <ProgressLine />
+      </Card>
       {isOpen && <MusicSheet onClose={() => setOpen(false)} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flexDirection: "row", flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-});
