@@ -1,3 +1,4 @@
+import type { ColorRole } from "@scenelamp/contract/palette";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -29,13 +30,14 @@ function figuresOf({ obsVersion, roundTripMs }: LinkState) {
 /** Apart, so that each heartbeat redraws only these words. */
 const LinkFigures = () => useLink(figuresOf);
 
-/** The PC's name over the state of the link. `detail` stands in for OBS's figures while all is well. */
-export function ConnectionTitle({ detail }: { detail?: ReactNode }) {
+/** The PC's name over the state of the link. `detail` and `dotColor` apply while the link is ready. */
+export function ConnectionTitle({ detail, dotColor }: { detail?: ReactNode; dotColor?: ColorRole }) {
   const { t } = useTranslation();
   const routes = useRoutes();
   const colors = useColors();
   const name = useTargetConnection()?.name ?? UNNAMED_OBS;
   const status = useLink((link) => link.status);
+  const dot = (status === "ready" && dotColor) || DOTS[status];
   const state = t(`connections.status.${status}`);
   return (
     <Tappable
@@ -49,7 +51,7 @@ export function ConnectionTitle({ detail }: { detail?: ReactNode }) {
         {name}
       </Label>
       <View style={styles.state}>
-        <View style={[styles.dot, { backgroundColor: colors[DOTS[status]] }]} />
+        <View style={[styles.dot, { backgroundColor: colors[dot] }]} />
         <Label
           size="caption"
           color="quiet"
