@@ -7,6 +7,8 @@ import { KeyboardRoom } from "./KeyboardRoom";
 import { ModalWindow } from "./ModalWindow";
 import { ToastHost } from "./ToastHost";
 
+const FOOTER_HEIGHT = 72;
+
 interface StageProps {
   atBottom?: boolean;
   onDismiss: () => void;
@@ -28,7 +30,7 @@ function Stage({ atBottom, onDismiss, children }: StageProps) {
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       {children}
-      <ToastHost />
+      <ToastHost clearance={atBottom ? FOOTER_HEIGHT : undefined} />
     </View>
   );
 }

@@ -37,13 +37,13 @@ function ToastView({ toast }: { toast: ShownToast }) {
 }
 
 /** A modal covers everything under it, so each layer has a host and only the top one draws. */
-export function ToastHost() {
+export function ToastHost({ clearance = space.xs }: { clearance?: number }) {
   const shown = useStore(useCore().toasts.store, (state) => state.shown);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   if (!useIsTopLayer()) return null;
   return (
-    <View style={[styles.host, { bottom: bottom + space.xs }]}>
+    <View style={[styles.host, { bottom: bottom + clearance }]}>
       {shown.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
