@@ -9,7 +9,7 @@ export const goBack = (page) =>
 
 export async function addQuickMessage(page, text) {
   await button(page, "Add quick message").tap();
-  await field(page, "Message").fill(text);
+  await field(page.getByRole("dialog"), "Message").fill(text);
   await button(page, "Save").tap();
 }
 
