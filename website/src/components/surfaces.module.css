@@ -109,7 +109,7 @@
     font-size: 1.375rem;
   }
   & > div {
-    flex: 1 1 220px;
+    flex: 1 1 min(220px, 80%);
     min-width: 0;
   }
   & > button {

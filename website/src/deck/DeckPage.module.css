@@ -107,6 +107,7 @@
 /* The selected tile's controls float over the page, so the tile stays in sight. */
 @media (width < 1100px) {
   .stage {
+    --lowest-phone: 700px;
     padding-inline: 2px;
   }
   .editor:has(.tilePanel) .library {

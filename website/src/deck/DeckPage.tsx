@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { flushSync } from "react-dom";
 import { useTranslation } from "react-i18next";
 import { IoGrid } from "react-icons/io5";
@@ -27,7 +27,10 @@ export function DeckPage() {
   const [isBlank, setBlank] = useState(false);
   const isArranged = settings.tiles.length > 0;
   if (isBlank && (isArranged || isReadOnly)) setBlank(false);
-  const tiles = isBlank ? [] : shownTiles(settings, t("deck.kinds.light"));
+  const tiles = useMemo(
+    () => (isBlank ? [] : shownTiles(settings, t("deck.kinds.light"))),
+    [isBlank, settings, t],
+  );
   const place = isReadOnly ? -1 : tiles.findIndex(({ id }) => id === selectedId);
   const selected = tiles[place];
   useTitle(t("site.tabs.deck"));

@@ -1,5 +1,5 @@
 .room {
-  --tallest: max(600px, 100svh - var(--header) - 64px);
+  --tallest: max(var(--lowest-phone, 540px), 100svh - var(--header) - 64px);
   position: relative;
   width: min(100%, var(--width) * 1px, var(--tallest) * var(--width) / var(--height));
   aspect-ratio: var(--width) / var(--height);

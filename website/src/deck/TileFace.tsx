@@ -5,7 +5,8 @@ import { TILE_ICONS } from "../icons";
 import type { NamedTile } from "./tiles";
 import css from "./tiles.module.css";
 
-const hueOf = (name: string) => [...name].reduce((hue, letter) => (hue * 31 + letter.charCodeAt(0)) % 360, 0);
+const hueOf = (name: string) =>
+  [...name].reduce((hue, letter) => ((hue + letter.charCodeAt(0)) * 137) % 360, 0);
 
 /** Scene pictures never leave the LAN, so each scene gets a colour of its own in their place. */
 export function ScenePicture({ name }: { name: string }) {

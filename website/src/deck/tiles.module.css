@@ -18,6 +18,10 @@
   touch-action: manipulation;
   transition: 0.18s ease-out;
   transition-property: left, top;
+  /* Hundreds of tiles gliding at once would stall the page. */
+  &:nth-child(n + 61) {
+    transition: none;
+  }
   &:enabled {
     cursor: grab;
   }
@@ -70,6 +74,7 @@
   font-size: 14px;
   font-weight: 600;
   line-height: 1.35;
+  content-visibility: auto;
 }
 
 .face {

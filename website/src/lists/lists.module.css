@@ -5,6 +5,8 @@
   grid-template-columns: auto minmax(0, 1fr) auto;
   align-items: center;
   padding-inline: 4px 8px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 64px;
   & + & {
     box-shadow: 0 -1px var(--line);
   }
