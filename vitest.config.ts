@@ -23,6 +23,7 @@ export default defineConfig({
           hookTimeout: 90_000,
         },
       },
+      { test: { name: "builds", include: ["test/**/*.builds.ts"], testTimeout: 120_000 } },
     ],
   },
 });

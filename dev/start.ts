@@ -1,3 +1,4 @@
+import { execa } from "execa";
 import { startFakeObs } from "../test/support/obs/fake";
 import { DEV_FOLDER, publishSkiaEngine, runExpo } from "./expoCli";
 import { startDevServer } from "./server";
@@ -17,6 +18,12 @@ const [obs, server] = await Promise.all([
   optional("server", startDevServer()),
 ]);
 
+const website = execa("vite", ["build", "--watch", "--logLevel", "warn"], {
+  cwd: "website",
+  preferLocal: true,
+  stdio: ["ignore", "inherit", "inherit"],
+  reject: false,
+});
 publishSkiaEngine();
 const app = runExpo(DEV_FOLDER, ["start", "--localhost", "--port", String(APP_PORT)]);
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => app.kill());
@@ -34,5 +41,6 @@ const exitCode = await app.then(
   () => 0,
   (error: { exitCode?: number }) => error.exitCode ?? 0,
 );
+website.kill();
 await Promise.all([obs?.stop(), server?.stop()]);
 process.exit(exitCode);

@@ -44,6 +44,8 @@ test("scenes are searched, hidden and prepared off air, and only those in view a
 
   const finger = await touchDown(button(page, "Be Right Back"));
   await finger.slide(0, -140);
+  // Rests first: the next tap would only stop a fling.
+  await page.waitForTimeout(400);
   await finger.lift();
   await expect.poll(pictured).toContain("Segment 9");
   expect(await programOf(obs)).toBe("Starting Soon");

@@ -38,7 +38,7 @@ export function Stage({ narrow, style }: StageProps) {
 
 const styles = StyleSheet.create({
   monitors: { flexDirection: "row" },
-  shaped: { width: "100%", maxHeight: 260 },
+  shaped: { alignSelf: "center", width: "100%", maxHeight: 260 },
   monitor: { flex: 1 },
   transition: { width: TRANSITION_WIDTH },
 });

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { ConnectionTitle } from "../../features/connections";
-import { HealthLine } from "../../features/health";
+import { HealthLine, useTroubleColor } from "../../features/health";
 
 export function TitleWithHealth() {
   return (
     <View style={styles.fill}>
-      <ConnectionTitle detail={<HealthLine />} />
+      <ConnectionTitle detail={<HealthLine />} dotColor={useTroubleColor()} />
     </View>
   );
 }
