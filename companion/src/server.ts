@@ -1,4 +1,5 @@
 import rateLimit from "@fastify/rate-limit";
+import { allowEmptyBody } from "@scenelamp/contract/http";
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import type { Config } from "./config";
@@ -56,6 +57,7 @@ export function createCompanionServer({ name, config, desktop, hueTrust, now = D
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerRefusal);
   app.setNotFoundHandler((request, reply) => answerRefusal(new Refusal("unknownRoute"), request, reply));
+  app.addHook("onRequest", allowEmptyBody);
   app.addHook("onClose", () => desktop.close());
   app.register(rateLimit, { max: REQUESTS_A_MINUTE, timeWindow: 60_000 });
 

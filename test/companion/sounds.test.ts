@@ -18,6 +18,15 @@ test("sounds overlap up to a limit, and stop together", async () => {
   expect(await client.status()).toMatchObject({ soundsPlaying: 0 });
 });
 
+test("sounds also stop for a request with a JSON content type and no body", async () => {
+  const pc = await startPc();
+  const client = await pc.pairClient();
+  await client.playSound(pc.horn);
+  const headers = { authorization: `Bearer ${client.secret}`, "content-type": "application/json" };
+  await fetch(`${pc.url}/sounds/stop`, { method: "POST", headers });
+  expect(pc.desktop.playing).toEqual([]);
+});
+
 test("only audio files inside the allowed folders play", async () => {
   const pc = await startPc();
   const client = await pc.pairClient();

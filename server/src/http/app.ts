@@ -1,5 +1,6 @@
 import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
+import { allowEmptyBody } from "@scenelamp/contract/http";
 import fastify from "fastify";
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import type { App } from "../context";
@@ -51,10 +52,12 @@ export async function createApp(config: Omit<HttpConfig, "HOST" | "PORT">, strea
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  app.removeContentTypeParser("text/plain");
   app.addHook("onRequest", (_request, reply, done) => {
     reply.header("cache-control", "no-store");
     done();
   });
+  app.addHook("onRequest", allowEmptyBody);
   hangUpAfterLastAnswers(app);
   await app.register(cookie);
   await app.register(helmet, {

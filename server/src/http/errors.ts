@@ -21,6 +21,7 @@ function explain(error: FastifyError | HttpError, request: FastifyRequest) {
   const { statusCode = 500 } = error;
   if (statusCode === 413)
     return refusal("tooLarge", `The body is over ${request.routeOptions.bodyLimit} bytes.`);
+  if (statusCode === 415) return refusal("invalidRequest", "Send the body as application/json.");
   if (statusCode < 500) return refusal("invalidRequest", error.message);
   request.log.error({ err: error }, "The request failed");
   return refusal("internal", "Something went wrong on the server. Try again.");

@@ -67,6 +67,16 @@ export function accountCases(server) {
     expect(await phoneSocket.next("settingsChanged")).toMatchObject({ revision: 1 });
   });
 
+  it.each(["POST /auth/logout", "DELETE /account"])(
+    "takes %s with a JSON content type and no body",
+    async (route) => {
+      const { token, call } = await signedIn(server);
+      const headers = { "content-type": "application/json" };
+      expect(await server.request(...route.split(" "), { token, headers })).toMatchObject({ status: 204 });
+      expect(await call("GET", "/me")).toMatchObject(SIGNED_OUT);
+    },
+  );
+
   it("ends every sign-in when it is deleted, and a new one starts empty", async () => {
     const tablet = await signedIn(server);
     const phone = await signedIn(server, tablet.email);

@@ -74,6 +74,14 @@ export function signInCases(server) {
     expect(await login({ email, code })).toMatchObject(answer);
   });
 
+  it.each(["text/plain", "application/x-www-form-urlencoded"])(
+    "says what to send in place of %s",
+    async (type) => {
+      const sent = { body: { email: newAddress() }, headers: { "content-type": type } };
+      expect((await server.request("POST", "/auth/login", sent)).body.message).toContain("application/json");
+    },
+  );
+
   it.each([
     {},
     { email: "nobody" },

@@ -1,6 +1,7 @@
 import cors from "@fastify/cors";
 import websocket from "@fastify/websocket";
 import { CODE_LIFETIME_MINUTES, codeRequestSchema, signInSchema } from "@scenelamp/contract/account";
+import { allowEmptyBody } from "@scenelamp/contract/http";
 import { MAX_SETTINGS_BODY_BYTES, saveRequestSchema } from "@scenelamp/contract/settings";
 import {
   CLOSE_CODES,
@@ -80,6 +81,8 @@ export async function startMemoryServer() {
   const app = fastify({ forceCloseConnections: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
+  app.removeContentTypeParser("text/plain");
+  app.addHook("onRequest", allowEmptyBody);
   await app.register(cors, BROWSER_APP_CORS);
   await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES }, errorHandler() {} });
   app.addHook("onRequest", async ({ ws, method, routeOptions }) => {
