@@ -1,11 +1,24 @@
+import type * as z from "zod";
 import type { Refusal } from "./exchange";
 import { MAX_LIST_LENGTH, type Tile } from "./fields";
 import { applyEdits, mergeRecords, recordsOf, type SettingsDocument, winningStamp } from "./merge";
 import { type Edit, editSchema, hasAllFields, recordOf } from "./records";
 import { LIST_OF_TILE } from "./view";
 
-/** Leaves a gap for each edit that breaks a rule. */
-export const parseEdits = (sent: readonly unknown[]) => sent.map((edit) => editSchema.safeParse(edit).data);
+/** An edit, or what is wrong with it. */
+export type ParsedEdit = Edit | string;
+
+function describe([issue]: z.core.$ZodIssue[]): string {
+  if (!issue) return "";
+  const ofLastOption = issue.code === "invalid_union" && issue.errors[issue.errors.length - 1];
+  return ofLastOption ? describe(ofLastOption) : `${issue.path.join(".") || "edit"}: ${issue.message}`;
+}
+
+export const parseEdits = (sent: readonly unknown[]) =>
+  sent.map((edit): ParsedEdit => {
+    const parsed = editSchema.safeParse(edit);
+    return parsed.success ? parsed.data : describe(parsed.error.issues);
+  });
 
 function reasonToRefuse(base: SettingsDocument, edit: Edit): Refusal["code"] | undefined {
   const records = base[edit.collection];
@@ -34,13 +47,14 @@ function accept(base: SettingsDocument, edit: Edit, now: number) {
 }
 
 /** What a server does with the edits of one request. `changed` holds the records to store. */
-export function acceptEdits(base: SettingsDocument, edits: readonly (Edit | undefined)[], now: number) {
+export function acceptEdits(base: SettingsDocument, edits: readonly ParsedEdit[], now: number) {
   const refused: Refusal[] = [];
   let merged = base;
   edits.forEach((edit, index) => {
-    const code = edit && reasonToRefuse(merged, edit);
-    if (edit && !code) merged = accept(merged, edit, now);
-    else refused.push({ index, code: code ?? "invalid" });
+    if (typeof edit === "string") return void refused.push({ index, code: "invalid", message: edit });
+    const code = reasonToRefuse(merged, edit);
+    if (code) refused.push({ index, code });
+    else merged = accept(merged, edit, now);
   });
   const changed = recordsOf(merged).filter((record) => base[record.collection].get(record.id) !== record);
   return { merged, changed, refused };

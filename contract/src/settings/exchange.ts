@@ -23,7 +23,12 @@ export const saveRequestSchema = z.object({
 });
 
 /** `unknownRow`: the edit changes part of a row that the server does not have. */
-const refusalSchema = z.object({ index: z.int(), code: z.enum(["invalid", "listFull", "unknownRow"]) });
+const refusalSchema = z.object({
+  index: z.int(),
+  code: z.enum(["invalid", "listFull", "unknownRow"]),
+  /** With `invalid`: the field and what is wrong with it, for developers. */
+  message: z.string().optional(),
+});
 
 /** Every edit that is not in `refused` is stored, or has lost to a later one. */
 export const saveAnswerSchema = settingsAnswerSchema.extend({ refused: z.array(refusalSchema) });

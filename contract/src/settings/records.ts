@@ -25,8 +25,14 @@ export type Edit = Change & { updatedAt: number };
 const updatedAt = z.int().nonnegative();
 const rowId = z.string().regex(/^[\w-]{1,64}$/);
 
+/** Strict, since a field that is dropped in silence would count as saved. */
 const setting = <C extends Collection>(collection: C, id: z.ZodType<string> = rowId) =>
-  z.object({ collection: z.literal(collection), id, updatedAt, set: z.object(FIELDS[collection]).partial() });
+  z.object({
+    collection: z.literal(collection),
+    id,
+    updatedAt,
+    set: z.strictObject(FIELDS[collection]).partial(),
+  });
 
 export const editSchema: z.ZodType<Edit> = z.union([
   z.object({ collection: z.enum(LISTS), id: rowId, updatedAt, deleted: z.literal(true) }),

@@ -3,6 +3,7 @@ import {
   type Edit,
   EMPTY_DOCUMENT,
   mergeRecords,
+  type ParsedEdit,
   type SettingsRecord,
 } from "@scenelamp/contract/settings";
 import { and, desc, eq, inArray, lte, not, or, sql } from "drizzle-orm";
@@ -68,18 +69,13 @@ async function store(transaction: Queries, accountId: string, records: SettingsR
 }
 
 /** Gives the refusals. An account's saves take turns, so its revisions commit in order. */
-export async function saveEdits(
-  transaction: Queries,
-  accountId: string,
-  edits: (Edit | undefined)[],
-  now: Date,
-) {
+export async function saveEdits(transaction: Queries, accountId: string, edits: ParsedEdit[], now: Date) {
   if (!(await lockAccount(transaction, accountId))) throw refusal("signedOut", "The account was deleted.");
   const { revision } = await readHead(transaction, accountId);
   const known = await selectRecords(
     transaction,
     accountId,
-    concernedBy(edits.filter((edit) => edit !== undefined)),
+    concernedBy(edits.filter((edit) => typeof edit !== "string")),
   );
   const { changed, refused } = acceptEdits(mergeRecords(EMPTY_DOCUMENT, known), edits, now.getTime());
   if (changed.length > 0) await store(transaction, accountId, changed, revision + 1);

@@ -100,18 +100,22 @@ export function settingsCases(server) {
     expect(await since(3)).toMatchObject({ revision: 2, complete: true, records: [{}, {}] });
   });
 
-  it("refuse bad edits one by one and store the rest", async () => {
+  it("refuse bad edits one by one, name each cause, and store the rest", async () => {
     const bad = [
-      newLink("script", { url: "javascript:alert(1)" }),
-      newLink("long", { title: "x".repeat(41) }),
-      newLink("../id"),
-      general({ columns: 7 }),
-      deletion("general", "general"),
-      null,
+      [newLink("script", { url: "javascript:alert(1)" }), /^set.url: urlNotWeb/],
+      [newLink("long", { title: "x".repeat(41) }), /^set.title: tooLong/],
+      [newLink("misspelt", { favorite: true }), /^set: .*favorite/],
+      [newLink("dated", {}, "2027-01-01T00:00:00Z"), /^updatedAt: .*number/],
+      [newLink("../id"), /^id: /],
+      [change("pages", "a", {}), /^collection: /],
+      [general({ columns: 7 }), /^set.columns: /],
+      [deletion("general", "general"), /^set: /],
+      [null, /^edit: /],
     ];
-    const { body } = await user.save(...bad, change("links", "stranger", { title: "x" }), newLink("good"));
+    const edits = bad.map(([edit]) => edit);
+    const { body } = await user.save(...edits, change("links", "stranger", { title: "x" }), newLink("good"));
     expect(body.refused).toEqual([
-      ...bad.map((_edit, index) => ({ index, code: "invalid" })),
+      ...bad.map(([, cause], index) => ({ index, code: "invalid", message: expect.stringMatching(cause) })),
       { index: bad.length, code: "unknownRow" },
     ]);
     expect(ids((await user.settings()).links)).toEqual(["good"]);
