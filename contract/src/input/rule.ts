@@ -16,6 +16,9 @@ export function trim(text: string) {
   return text.slice(start, end);
 }
 
+/** Explorer, terminals and chats put quotes or angle brackets round what is copied. */
+export const unwrap = (text: string) => trim(text.replace(/^["'“„‘<](.*)["'”“’>]$/, "$1"));
+
 /** A schema that cleans typed text. Cleaning its own result again must change nothing. */
 export function rule<Value>(clean: (text: string, refuse: Refuse) => Value) {
   return z.string().transform((text, context) =>

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { codePoints, rule, trim } from "./rule";
+import { codePoints, rule, trim, unwrap } from "./rule";
 import { hasOtherScheme, isOnSite, parseWebAddress } from "./webAddress";
 
 /** In code points. */
@@ -29,7 +29,8 @@ const lineRule = (maxLength: number) =>
 export const titleRule = lineRule(MAX_LENGTH.title);
 export const messageRule = lineRule(MAX_LENGTH.message);
 
-export const urlRule = rule((text, refuse) => {
+export const urlRule = rule((typed, refuse) => {
+  const text = unwrap(typed);
   if (!text) return refuse("required");
   if (codePoints(text) > MAX_LENGTH.url) return refuse("tooLong");
   if (hasOtherScheme(text)) return refuse("urlNotWeb");
@@ -39,21 +40,23 @@ export const urlRule = rule((text, refuse) => {
 });
 
 export const pathRule = rule((text, refuse) => {
-  const path = trim(text.replace(/^["'“„‘](.*)["'”“’]$/, "$1"));
+  const path = unwrap(text);
   if (!path) return refuse("required");
   if (codePoints(path) > MAX_LENGTH.path) return refuse("tooLong");
   if (/^[\\/]{2}/.test(path)) return refuse("pathOnNetwork");
-  return /^(?:[a-zA-Z]:[\\/]|\/)\P{Cc}+$/u.test(path) ? path : refuse("pathNotAbsolute");
+  return /^(?:[a-zA-Z]:[\\/]|\/)\P{Cc}*$/u.test(path) ? path : refuse("pathNotAbsolute");
 });
 
-const CHANNEL_IN_PATH = /^(?:\/(?:popout|moderator|embed|u))*\/(\w+)(?:\/|$)/;
-const TWITCH_PAGES = ["videos", "directory", "settings", "search"];
+const CHANNEL_HOST = /^(?:(?:www|m|go|dashboard|player|subs)\.)?twitch\.tv$/;
+const CHANNEL_IN_PATH = /^(?:\/(?:popout|moderator|embed|subs|u))*\/(\w+)(?:\/|$)/;
+const TWITCH_PAGE =
+  /^(?:videos|directory|settings|search|team|collections|drops|subscriptions|wallet|downloads|turbo|home|login|p)$/i;
 
 function channelInLink(text: string) {
   const url = parseWebAddress(text);
-  if (!url || !isOnSite(url, "twitch.tv") || isOnSite(url, "clips.twitch.tv")) return undefined;
+  if (!url || !CHANNEL_HOST.test(url.hostname)) return undefined;
   const name = url.searchParams.get("channel") ?? CHANNEL_IN_PATH.exec(url.pathname)?.[1];
-  return name && !TWITCH_PAGES.includes(name) ? name : undefined;
+  return name && !TWITCH_PAGE.test(name) ? name : undefined;
 }
 
 /** A name, `@Name` or a twitch.tv link gives the login name. Empty text gives "": no channel. */

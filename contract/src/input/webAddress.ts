@@ -1,12 +1,15 @@
 // A colon before digits starts a port, as in `localhost:3000`.
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 const LOCAL_HOST = /^(?:[^.]+|[\d.]+|.+\.local)$/;
+// The URL standard takes these as hosts: stray punctuation, and a scheme that was pasted behind a typed one.
+const MISTYPED_HOST = /[!"$&'()*+,;=`{}~]|^https?$/;
 
 export const hasOtherScheme = (text: string) => SCHEME.test(text) && !/^https?:/i.test(text);
 
 function parse(text: string) {
   try {
-    return new URL(text);
+    const url = new URL(text);
+    return MISTYPED_HOST.test(url.hostname) ? undefined : url;
   } catch {
     return undefined;
   }
