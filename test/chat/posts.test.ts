@@ -1,6 +1,8 @@
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { POST_DEADLINE_MS } from "@scenelamp/contract/chat";
 import { scriptedChat } from "../../dev/server/chat";
 import { POST_LIMIT } from "../../server/src/chat/posts";
+import { withConnection } from "../../server/src/database/migrate";
 import { startServer } from "../support/server";
 import { STREAMER } from "../support/twitch";
 import { addStreamer, ticketFrom } from "../support/twitch/chatServer";
@@ -50,6 +52,24 @@ test("a post that Twitch leaves unanswered ends at its deadline", async () => {
   await until(() => twitch.calls("post"));
   deadline.abort();
   expect(await outcome).toEqual({ reason: "unconfirmed" });
+});
+
+test("a post that waited for the database until its deadline is not sent late", async () => {
+  const { streamer } = await goLiveLinked();
+  const deadline = new AbortController();
+  const timeout = vi.spyOn(AbortSignal, "timeout").mockReturnValue(deadline.signal);
+  onTestFinished(() => timeout.mockRestore());
+
+  const phone = await withConnection(server.databaseUrl, async (blocker) => {
+    await blocker.query("begin; lock twitch_links");
+    const socket = await server.connect(streamer.token);
+    socket.send({ type: "post", text: "too late" });
+    await until(() => timeout.mock.calls.flat().includes(POST_DEADLINE_MS));
+    deadline.abort();
+    return socket;
+  });
+  expect(await phone.next("refused")).toMatchObject({ reason: "unreachable" });
+  expect(twitch.calls("post")).toBe(0);
 });
 
 test("posts are limited in length, counted in code points, and in rate", async () => {

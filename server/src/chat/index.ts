@@ -1,4 +1,9 @@
-import { postFrameSchema, type ChatErrorFrame, type PostAnswer } from "@scenelamp/contract/chat";
+import {
+  POST_DEADLINE_MS,
+  postFrameSchema,
+  type ChatErrorFrame,
+  type PostAnswer,
+} from "@scenelamp/contract/chat";
 import type { App, ServerContext } from "../context";
 import { registerLinkRoutes } from "./linkRoutes";
 import { createLinks } from "./links";
@@ -27,9 +32,10 @@ export function registerChat(app: App, context: ServerContext, source: ChatSourc
       if (frame.type !== "post") return;
       const asked = postFrameSchema.safeParse(frame).data;
       if (!asked) return client.send(INVALID_POST);
+      const deadline = AbortSignal.timeout(POST_DEADLINE_MS);
       await admission;
       const { id, text } = asked;
-      const refusal = await post(client.accountId, room, text);
+      const refusal = await post(client.accountId, room, text, deadline);
       client.send<PostAnswer>(refusal ? { type: "refused", id, ...refusal } : { type: "ack", id });
     });
     return admission;
