@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { KEPT_EVENTS } from "@scenelamp/contract/chat";
 import { LINGER_MS } from "../../server/src/chat/rooms";
 import { piecesOf } from "../../src/features/chat/pieces";
@@ -130,6 +130,15 @@ test("a change of channel reaches a device on another process, and leaves nothin
   twitch.say("oak", "new channel", { channel: OTHER_CHANNEL });
   await eventually(() => expect(device.texts()).toEqual(["new channel"]));
   expect(device.sees().events).toEqual([]);
+});
+
+test("a deleted account leaves Twitch at once", async () => {
+  const { streamer } = await goLive();
+  // With the clock held, a chat that waited for its devices to return would wait for ever.
+  const held = vi.spyOn(server.clock, "now").mockReturnValue(server.clock.now());
+  onTestFinished(() => held.mockRestore());
+  await streamer.request("DELETE", "/account");
+  await eventually(() => expect(twitch.readers()).toEqual([]));
 });
 
 test("a channel that does not exist is named as such", async () => {

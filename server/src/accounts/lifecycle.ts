@@ -1,9 +1,11 @@
 import { TRIAL_DAYS } from "@scenelamp/contract/account";
 import { eq } from "drizzle-orm";
 import { type Database, inTransaction, type Queries } from "../database";
+import { publish } from "../notices";
 import { DAY_MS, later } from "../time";
 import { endSessions } from "./sessions";
 import { accounts, sessions, signInCodes } from "./tables";
+import { accountChanged } from "./topics";
 
 /** Gives the account's id. The first sign-in creates the account and starts its trial. */
 export async function openAccount(db: Queries, email: string, now: Date) {
@@ -30,4 +32,5 @@ export const deleteAccount = (db: Database, accountId: string) =>
     await endSessions(transaction, eq(sessions.accountId, accountId));
     await transaction.delete(signInCodes).where(eq(signInCodes.email, account.email));
     await transaction.delete(accounts).where(eq(accounts.id, accountId));
+    await publish(transaction, accountChanged, { accountId });
   });

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { and, eq, gt, isNull } from "drizzle-orm";
+import { and, eq, gt, isNull, not } from "drizzle-orm";
 import type { Basics } from "../context";
 import { keyedHash } from "../keys";
 import { later, MINUTE_MS } from "../time";
@@ -63,5 +63,7 @@ export function createAttempts({ db, clock, keyFor }: Basics) {
         .returning();
       return attempt?.sealedCode ? unseal(codeKey, accountId, attempt.sealedCode) : null;
     },
+
+    forgetExpired: () => db.delete(attempts).where(not(isLive())),
   };
 }

@@ -1,7 +1,9 @@
 import { beginLinkSchema, finishLinkSchema } from "@scenelamp/contract/chat";
 import * as z from "zod";
+import { repeat } from "../chores";
 import type { App, ServerContext } from "../context";
 import { HttpError, refusal } from "../http/errors";
+import { HOUR_MS } from "../time";
 import { createAttempts } from "./attempts";
 import { holdGrant } from "./grant";
 import type { Link, Links } from "./links";
@@ -79,4 +81,5 @@ export function registerLinkRoutes(app: App, context: ServerContext, source: Cha
   });
 
   accounts.beforeDeletion(async (accountId) => revoke(await links.read(accountId)));
+  repeat(app, HOUR_MS, attempts.forgetExpired);
 }

@@ -1,3 +1,4 @@
+import { accountChanged } from "../accounts/topics";
 import { repeat } from "../chores";
 import type { App } from "../context";
 import type { SocketClient } from "../sockets";
@@ -54,7 +55,8 @@ export function manageRooms(app: App, needs: RoomNeeds) {
     }
   });
   settings.onChange(({ accountId }) => reload(accountId));
-  notices.subscribe(linkChanged, ({ accountId }) => reload(accountId));
+  for (const topic of [linkChanged, accountChanged])
+    notices.subscribe(topic, ({ accountId }) => reload(accountId));
   notices.onGap(() => Promise.all([...tenancies.keys()].map(reload)));
   app.addHook("onClose", () => Promise.all([...tenancies.keys()].map(close)));
 
