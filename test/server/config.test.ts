@@ -19,8 +19,13 @@ it("cleans what operators type", () => {
     PUBLIC_URL: " https://Lamp.example.com/ ",
     TRUST_PROXY: "127.0.0.1, 192.0.2.0/24",
     PORT: "",
+    DATABASE_URL: "postgres://lamp@/lamp?host=/var/run/postgresql",
+    RANK_API_URL: " https://example.com/leaderboard ",
   };
-  expect(readConfig(serverConfig, { ...filledIn, ...typed }).config).toMatchObject({
+  const { config, leaderboardUrl } = readConfig(serverConfig, { ...filledIn, ...typed });
+  expect(leaderboardUrl).toBe("https://example.com/leaderboard");
+  expect(config).toMatchObject({
+    DATABASE_URL: typed.DATABASE_URL,
     PUBLIC_URL: "https://lamp.example.com",
     TRUST_PROXY: ["127.0.0.1", "192.0.2.0/24"],
     PORT: 8787,
@@ -29,6 +34,8 @@ it("cleans what operators type", () => {
 
 it.each([
   ["DATABASE_URL", "mysql://user:hunter2@db"],
+  ["DATABASE_URL", "postgres://user:hunter#2@db/lamp"],
+  ["RANK_API_URL", "ftp://example.com"],
   ["SMTP_URL", "user:hunter2@mail"],
   ["SECRET_KEY", "hunter2"],
   ["PUBLIC_URL", "http://lamp.example.com"],

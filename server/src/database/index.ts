@@ -4,7 +4,14 @@ import pg from "pg";
 import * as z from "zod";
 
 export const databaseConfig = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, { error: "must start with postgres://", abort: true })
+    // An address for a Unix socket may have a user and no host.
+    .refine(
+      (url) => URL.canParse(url.replace("@/", "@host/")),
+      "must be a URL, with its password percent-encoded",
+    ),
 });
 
 export type Database = NodePgDatabase & { $client: pg.Pool };

@@ -3,12 +3,13 @@ import { RANK_REFRESH_MS, rankReadingSchema, type RankReport } from "@scenelamp/
 import { eq, lte } from "drizzle-orm";
 import { z } from "zod";
 import type { Basics } from "../context";
+import { DAY_MS } from "../time";
 import { withChanges } from "./changes";
 import { LOOKUP_TIMEOUT_MS, type RankSource } from "./source";
 import { ranks } from "./tables";
 
 const CHECK_EVERY_MS = 200;
-const KEPT_UNASKED_MS = 90 * 24 * 3600_000;
+const KEPT_UNASKED_MS = 90 * DAY_MS;
 
 type RankRow = typeof ranks.$inferSelect;
 

@@ -3,10 +3,10 @@ import { RANK_REFRESH_MS, rankPath, rankReportSchema, type RankReport } from "@s
 import { z } from "zod";
 import { repeat } from "../chores";
 import type { App, ServerContext } from "../context";
+import { HOUR_MS } from "../time";
 import { createRankKeeper, forgetUnaskedRanks } from "./keeper";
 import type { RankSource } from "./source";
 
-const TIDY_EVERY_MS = 3600_000;
 const NOT_SET_UP: RankReport = { status: "notSetUp", last: null, refreshInMs: RANK_REFRESH_MS };
 
 const params = z.object({ playerId: playerIdRule.pipe(z.string()) });
@@ -23,5 +23,5 @@ export function registerRank(app: App, context: ServerContext, source: RankSourc
       return reportOn ? reportOn(request.params.playerId) : NOT_SET_UP;
     },
   );
-  repeat(app, TIDY_EVERY_MS, () => forgetUnaskedRanks(context));
+  repeat(app, HOUR_MS, () => forgetUnaskedRanks(context));
 }
