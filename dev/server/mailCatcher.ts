@@ -10,7 +10,7 @@ export async function startMailCatcher(onMail: (mail: Mail) => void) {
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
-    closeTimeout: 500,
+    closeTimeout: 1,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join(", ");
       buffer(stream)

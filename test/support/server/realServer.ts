@@ -25,7 +25,8 @@ export async function startServer(overrides = {}) {
   const services = {
     databaseUrl,
     clock,
-    smtpUrl: catcher.url,
+    // The catcher makes each new connection wait 100 ms for its greeting.
+    smtpUrl: `${catcher.url}?pool=true`,
     chatSource: { read: () => () => {}, app: null },
     rankSource: null,
     logStream: { write: (line) => logs.push(line) },
