@@ -1,22 +1,12 @@
 import { expect, test } from "vitest";
 import { startFakeObs } from "../support/obs";
-import { eventually, startShow } from "../support/show";
+import { eventually, startShow, startWithGameplayAired } from "../support/show";
 import { studioSuite } from "./studioSuite";
 
 studioSuite(startFakeObs, (obs) => ({
   lowerThird: obs.viewers().sources.includes("Name Bar"),
   camera: obs.viewers().sources.includes("Webcam"),
 }));
-
-async function startWithGameplayAired() {
-  const show = await startShow();
-  await show.scenes.chooseTransition("Cut");
-  await show.scenes.setStudioMode(true);
-  void show.scenes.pick("Gameplay");
-  await show.scenes.transition();
-  await eventually(show.stage).toMatchObject({ program: "Gameplay", preview: "Starting Soon" });
-  return { ...show, camera: [show.row("Gameplay", "Webcam")] };
-}
 
 test("a tap right after turning studio mode on goes to preview, never on air", async () => {
   const { obs, scenes, stage } = await startShow();

@@ -102,3 +102,21 @@ test("preparing a scene warns of an overlay that the program scene shares", asyn
     null,
   ]);
 });
+
+test("the undo of “hide in every scene” outlasts renames", async () => {
+  const { obs, sources, row } = await startShow();
+  await sources.hideEverywhere("Webcam");
+  await obs.call("SetInputName", { inputName: "Webcam", newInputName: "Face" });
+  await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Match" });
+  await eventually(() => row("Match", "Face")?.isShown).toBe(false);
+  await sources.undoHideEverywhere("Face");
+  expect(row("Match", "Face").isShown).toBe(true);
+});
+
+test("a new source stays listed when the removal of its namesake is reported late", async () => {
+  const { obs, row } = await startShow();
+  obs.emit("InputRemoved", { inputName: "Webcam", inputUuid: "an earlier one" });
+  await obs.call("CreateSceneItem", { sceneName: "Gameplay", sourceName: "Backdrop" });
+  await eventually(() => row("Gameplay", "Backdrop")).toBeDefined();
+  expect(row("Gameplay", "Webcam")).toBeDefined();
+});

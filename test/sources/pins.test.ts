@@ -94,3 +94,12 @@ test("pins stay with a collection that is renamed", async () => {
   });
   expect((await relaunch()).rows()).toMatchObject([{ name: "Webcam", isGone: false }]);
 });
+
+test("a collection does not inherit the pins of a deleted one whose scenes had the same names", async () => {
+  const { obs, scenes, sources, row, rows, inCollection } = await startShow();
+  sources.pins.pin(row("Gameplay", "Webcam"));
+  obs.amend("GetSceneCollectionList", { sceneCollections: ["Podcast"] });
+  await scenes.openCollection("Podcast");
+  await inCollection("Podcast");
+  expect(rows()).toEqual([]);
+});

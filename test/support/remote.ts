@@ -29,6 +29,7 @@ export async function connectRemote(core, endpoint, dial = dialObs) {
       side,
       containers: sources.store.getState(),
       aired: sources.aired.getState().containers,
+      isSceneItselfOnAir: sources.aired.getState().isSceneItselfOnAir,
       wishes: sources.wishes.getState(),
     });
     const options = {

@@ -22,3 +22,14 @@ export async function startShow(options = {}, startObs = startFakeObs) {
     },
   };
 }
+
+/** In studio mode, with Gameplay freshly cut to and Starting Soon in preview. */
+export async function startWithGameplayAired() {
+  const show = await startShow();
+  await show.scenes.chooseTransition("Cut");
+  await show.scenes.setStudioMode(true);
+  void show.scenes.pick("Gameplay");
+  await show.scenes.transition();
+  await eventually(show.stage).toMatchObject({ program: "Gameplay", preview: "Starting Soon" });
+  return { ...show, camera: [show.row("Gameplay", "Webcam")] };
+}

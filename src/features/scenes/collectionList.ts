@@ -4,7 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { Core } from "../../shared/core";
 import type { Readable } from "../../shared/device";
 import { openRecord } from "../../shared/storedRecord";
-import { matching, type Identity } from "../../shared/identity";
+import type { Identity } from "../../shared/identity";
 import type { Home, ScenesState } from "./state";
 
 export interface CollectionListFormat<Entry> {
@@ -31,13 +31,16 @@ export async function openCollectionList<Entry>(
 
   /** A renamed collection shows only as one name gone and another new, with the same scenes. */
   function underFormerName({ home, collections, scenes: all }: ScenesState) {
+    // Names repeat between collections, so they count only where there is no UUID.
+    const isHere = ({ name, uuid }: Identity) =>
+      all.some((scene) => (uuid ? scene.uuid === uuid : scene.name === name));
     return record
       .getState()
       .lists.find(
         ({ connectionId, collection, entries }) =>
           connectionId === home?.connectionId &&
           !collections.includes(collection) &&
-          entries.some((kept) => matching(all, sceneOf(kept)).length > 0),
+          entries.some((kept) => isHere(sceneOf(kept))),
       );
   }
 

@@ -54,7 +54,7 @@ export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
     Promise.all([rereadScenes(), rereadTransitions(), readCanvas(obs).then(learn)]),
   );
 
-  followTransitions({ obs, toasts, store, rereadStage, learn });
+  const { isAtRest } = followTransitions({ obs, toasts, store, rereadStage, learn });
 
   obs.on("SceneNameChanged", ({ oldSceneName: from, sceneName: to, sceneUuid }) => {
     const isOurs = store.getState().scenes.some(({ name, uuid }) => name === from && uuid === sceneUuid);
@@ -68,7 +68,7 @@ export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
   rereadOn(["SceneCreated", "SceneRemoved", "SceneNameChanged", "SceneListChanged"], rereadScenes);
   rereadOn(["CurrentSceneTransitionChanged", "CurrentSceneTransitionDurationChanged"], rereadTransitions);
 
-  return { store, dispatch, learn, rereadStage, rereadTransitions, whenLoaded: () => loading };
+  return { store, dispatch, learn, rereadStage, isAtRest, whenLoaded: () => loading };
 }
 
 export type ScenesMirror = ReturnType<typeof mirrorScenes>;

@@ -1,16 +1,22 @@
+import { sleep } from "../../shared/waiting";
 import { ObsRefusal, type ObsLink } from "../obs";
 import type { ScenesMirror } from "./mirror";
 import { readStage } from "./reads";
-import { nextEvent, stageAtRest, whileLinked } from "./waits";
+import type { Turns } from "./turns";
+import { nextEvent, whileLinked } from "./waits";
+
+/** OBS starts a transition before it answers, so one that is not announced by then was never begun. */
+const ANNOUNCEMENT_MS = 500;
 
 /**
  * In studio mode viewers get a copy of the program scene, made when it went on air. Only airing it
  * again brings them a change.
  */
-export function createReairing(obs: ObsLink, mirror: ScenesMirror) {
+export function createReairing(obs: ObsLink, mirror: ScenesMirror, turns: Turns) {
   /** The scene's own transition is a cut for this one switch, so the chosen transition is never touched. */
   async function cutTo(sceneName: string, cut: string) {
     const { transitionName } = await obs.request("GetSceneSceneTransitionOverride", { sceneName });
+    const started = nextEvent(obs, "SceneTransitionStarted").then(() => true);
     const ended = Promise.all([
       nextEvent(obs, "CurrentProgramSceneChanged"),
       nextEvent(obs, "SceneTransitionEnded"),
@@ -23,7 +29,9 @@ export function createReairing(obs: ObsLink, mirror: ScenesMirror) {
     ]);
     const refused = results.find(({ requestStatus }) => !requestStatus.result);
     if (refused) throw new ObsRefusal(refused.requestStatus.code);
-    await whileLinked(obs, ended);
+    // With Duplicate Scene off, viewers get the scene itself and OBS ignores a switch to it.
+    if (await whileLinked(obs, Promise.race([started, sleep(ANNOUNCEMENT_MS)])))
+      await whileLinked(obs, ended);
   }
 
   async function restorePreview(sceneName: string) {
@@ -36,8 +44,6 @@ export function createReairing(obs: ObsLink, mirror: ScenesMirror) {
   }
 
   async function reair(scene: string) {
-    await mirror.rereadStage();
-    await stageAtRest(obs, mirror);
     const { studioMode, program, preview, transitions } = mirror.store.getState();
     if (!studioMode || program !== scene) return;
     const cut = transitions.find(({ isCut }) => isCut);
@@ -55,11 +61,9 @@ export function createReairing(obs: ObsLink, mirror: ScenesMirror) {
     }
   }
 
-  let last: Promise<unknown> = Promise.resolve();
   /** Airs the scene again with a cut, if it is still on program, and leaves the preview as it was. */
-  return (scene: string) => {
-    const outcome = whileLinked(obs, last).then(() => reair(scene));
-    last = outcome.catch(() => undefined);
-    return outcome;
+  return async (scene: string) => {
+    await mirror.rereadStage();
+    await turns.atRest(() => reair(scene));
   };
 }

@@ -11,10 +11,12 @@ import { createReairing } from "./reairing";
 import { CARD_SIZES } from "./sceneList";
 import { createSetup } from "./setup";
 import { createSwitching } from "./switching";
+import { createTurns } from "./turns";
 
 export async function createScenes({ obs, pictures, ...core }: Core & { obs: ObsLink; pictures: Pictures }) {
   const mirror = mirrorScenes(obs, core.toasts);
   const { store } = mirror;
+  const turns = createTurns(obs, mirror);
   const openList = <Entry>(format: CollectionListFormat<Entry>) => openCollectionList(core, store, format);
 
   const view = await openRecord(core, {
@@ -41,9 +43,10 @@ export async function createScenes({ obs, pictures, ...core }: Core & { obs: Obs
   }
 
   return {
-    ...createSwitching(obs, mirror, core.toasts),
-    ...createSetup(obs, mirror, core.toasts),
-    reair: createReairing(obs, mirror),
+    ...createSwitching(obs, mirror, turns, core.toasts),
+    ...createSetup(obs, mirror, turns, core.toasts),
+    edit: turns.between,
+    reair: createReairing(obs, mirror, turns),
     store,
     view,
     hidden: hidden.store,

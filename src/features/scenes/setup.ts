@@ -2,24 +2,24 @@ import type { Toasts } from "../../shared/toasts";
 import { createWishes } from "../../shared/wishes";
 import { failureToast, type ObsLink } from "../obs";
 import type { ScenesMirror } from "./mirror";
-import { stageAtRest } from "./waits";
+import type { Turns } from "./turns";
 
 /** What OBS accepts. */
 export const DURATION_MS = { least: 50, most: 20_000 };
 export const CHOICE = "choice";
 
 /** The commands that choose the transition, its duration and the scene collection. */
-export function createSetup(obs: ObsLink, mirror: ScenesMirror, toasts: Toasts) {
+export function createSetup(obs: ObsLink, mirror: ScenesMirror, turns: Turns, toasts: Toasts) {
   const onRefused = (_key: string, _value: unknown, error: unknown) =>
     toasts.show(failureToast(error, (t) => t("scenes.setupRefused")));
 
   const transitionWishes = createWishes<string>({
-    async send(_key, transitionName) {
-      // Changing it would cut a running transition short, on air.
-      await stageAtRest(obs, mirror);
-      await obs.request("SetCurrentSceneTransition", { transitionName });
-      mirror.learn({ transition: transitionName });
-    },
+    // Changing it in mid-transition would leave viewers on the old scene.
+    send: (_key, transitionName) =>
+      turns.atRest(async () => {
+        await obs.request("SetCurrentSceneTransition", { transitionName });
+        mirror.learn({ transition: transitionName });
+      }),
     onRefused,
   });
 

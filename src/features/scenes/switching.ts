@@ -5,13 +5,14 @@ import { createWishes } from "../../shared/wishes";
 import { failureToast, ignoreObsFailure, type ObsLink } from "../obs";
 import type { ScenesMirror } from "./mirror";
 import type { Stage } from "./state";
-import { FOLLOW_THROUGH_MS, nextEvent, stageAtRest, whileLinked } from "./waits";
+import type { Turns } from "./turns";
+import { FOLLOW_THROUGH_MS, nextEvent, whileLinked } from "./waits";
 
 export type Side = "program" | "preview";
 export const STUDIO_MODE = "studioMode";
 
 /** The commands that decide what is on program and in preview. */
-export function createSwitching(obs: ObsLink, mirror: ScenesMirror, toasts: Toasts) {
+export function createSwitching(obs: ObsLink, mirror: ScenesMirror, turns: Turns, toasts: Toasts) {
   const { store } = mirror;
   /** Set from a tap on Transition until OBS has begun it. */
   const triggering = createStore<Promise<boolean> | null>(() => null);
@@ -28,17 +29,21 @@ export function createSwitching(obs: ObsLink, mirror: ScenesMirror, toasts: Toas
 
   async function air(sceneName: string) {
     if (modeWishes.store.getState().size > 0 && !(await modeSettled)) throw new Error("Still in studio mode");
-    if (store.getState().studioMode) await stageAtRest(obs, mirror);
-    await obs.request("SetCurrentProgramScene", { sceneName });
-    mirror.dispatch({ type: "staged", stage: { program: sceneName } });
-    void mirror.rereadStage().catch(ignoreObsFailure);
+    const takeTurn = store.getState().studioMode ? turns.atRest : turns.next;
+    await takeTurn(async () => {
+      await obs.request("SetCurrentProgramScene", { sceneName });
+      mirror.dispatch({ type: "staged", stage: { program: sceneName } });
+      void mirror.rereadStage().catch(ignoreObsFailure);
+    });
   }
 
   async function preview(sceneName: string) {
-    await modeSettled;
-    await stageAtRest(obs, mirror);
-    await obs.request("SetCurrentPreviewScene", { sceneName });
-    await seeThrough("preview", sceneName);
+    // A change of mode waits for a tapped Transition, which in turn waits for this pick.
+    if (!triggering.getState()) await modeSettled;
+    await turns.atRest(async () => {
+      await obs.request("SetCurrentPreviewScene", { sceneName });
+      await seeThrough("preview", sceneName);
+    });
   }
 
   const sceneWishes = createWishes<string>({
@@ -54,9 +59,10 @@ export function createSwitching(obs: ObsLink, mirror: ScenesMirror, toasts: Toas
   const modeWishes = createWishes<boolean>({
     async send(_key, studioModeEnabled) {
       await triggering.getState();
-      await stageAtRest(obs, mirror);
-      await obs.request("SetStudioModeEnabled", { studioModeEnabled });
-      await seeThrough(STUDIO_MODE, studioModeEnabled);
+      await turns.atRest(async () => {
+        await obs.request("SetStudioModeEnabled", { studioModeEnabled });
+        await seeThrough(STUDIO_MODE, studioModeEnabled);
+      });
     },
     onRefused: (_key, _isOn, error) => toasts.show(failureToast(error, (t) => t("scenes.studioModeRefused"))),
   });
@@ -64,15 +70,16 @@ export function createSwitching(obs: ObsLink, mirror: ScenesMirror, toasts: Toas
   async function trigger(intended: string | null) {
     // A refused pick has had its toast, and what is in preview instead must not go out.
     if (sceneWishes.store.getState().has("preview") && !(await previewSettled)) return false;
-    await stageAtRest(obs, mirror);
-    if (store.getState().preview !== intended) throw new Error("The preview changed after the tap");
-    const ended = nextEvent(obs, "CurrentProgramSceneChanged");
-    await obs.request("TriggerStudioModeTransition");
-    await whileLinked(
-      obs,
-      Promise.race([ended, until(store, (state) => state.isTransitioning, FOLLOW_THROUGH_MS)]),
-    );
-    await mirror.rereadStage();
+    await turns.atRest(async () => {
+      if (store.getState().preview !== intended) throw new Error("The preview changed after the tap");
+      const ended = nextEvent(obs, "CurrentProgramSceneChanged");
+      await obs.request("TriggerStudioModeTransition");
+      await whileLinked(
+        obs,
+        Promise.race([ended, until(store, (state) => state.isTransitioning, FOLLOW_THROUGH_MS)]),
+      );
+      await mirror.rereadStage();
+    });
     return true;
   }
 

@@ -51,12 +51,26 @@ export function followTransitions({ obs, toasts, store, rereadStage, learn }: Tr
     onEnd();
   });
 
-  // For an end that overtook its start. OBS reports the progress of the chosen transition alone.
+  /** OBS reports the progress of the chosen transition alone. */
+  const readProgress = async () => (await obs.request("GetCurrentSceneTransitionCursor")).transitionCursor;
+
+  // For an end that overtook its start.
   obs.poll(PROGRESS_CHECK_MS, async () => {
     const checked = running;
     const age = checked ? Date.now() - checked.since : 0;
     if (age > LONGEST_TRANSITION_MS) return noteEnd();
     if (age < PROGRESS_CHECK_MS || checked?.name !== store.getState().transition) return;
-    if ((await obs.request("GetCurrentSceneTransitionCursor")).transitionCursor >= 1) await noteEnd(checked);
+    if ((await readProgress()) >= 1) await noteEnd(checked);
   });
+
+  /** Asks OBS too, since a start is announced late, or not at all if it came before the link. */
+  async function isAtRest() {
+    if (running) return false;
+    const progress = await readProgress();
+    const name = store.getState().transition;
+    if (name !== null && progress > 0 && progress < 1) setRunning({ name, since: Date.now() });
+    return !store.getState().isTransitioning;
+  }
+
+  return { isAtRest };
 }

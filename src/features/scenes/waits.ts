@@ -1,7 +1,4 @@
-import { until } from "../../shared/waiting";
 import { LinkInterrupted, type ObsEventType, type ObsLink } from "../obs";
-import type { ScenesMirror } from "./mirror";
-import { LONGEST_TRANSITION_MS } from "./transitions";
 
 /** How long OBS gets to carry out what it has already said yes to. */
 export const FOLLOW_THROUGH_MS = 2000;
@@ -26,14 +23,4 @@ export function whileLinked<Result>(obs: ObsLink, wait: Promise<Result>) {
     check();
     void wait.then(resolve, reject).finally(obs.store.subscribe(check));
   });
-}
-
-/** Mid-transition, studio mode loses a new preview, and reports a switch that it does not make. */
-export async function stageAtRest(obs: ObsLink, { store }: ScenesMirror) {
-  const rest = until(
-    store,
-    (state) => !state.isTransitioning && !state.isReairing,
-    LONGEST_TRANSITION_MS + FOLLOW_THROUGH_MS,
-  );
-  if (!(await whileLinked(obs, rest))) throw new Error("OBS is still in a transition");
 }

@@ -15,12 +15,13 @@ export function useSideView(side: Side) {
   const containers = useStore(sources.store);
   const wishes = useStore(sources.wishes);
   const aired = useStore(sources.aired, (state) => state.containers);
+  const isSceneItselfOnAir = useStore(sources.aired, (state) => state.isSceneItselfOnAir);
   const studioMode = useScenesState((state) => state.studioMode);
   // Outside studio mode the program side is the same whichever scene is on, so a switch need not redo it.
   const program = useScenesState((state) => (studioMode || side === "preview" ? state.program : null));
   return useMemo(
-    () => viewFrom({ containers, aired, wishes, program, studioMode, side }),
-    [containers, aired, wishes, program, studioMode, side],
+    () => viewFrom({ containers, aired, isSceneItselfOnAir, wishes, program, studioMode, side }),
+    [containers, aired, isSceneItselfOnAir, wishes, program, studioMode, side],
   );
 }
 

@@ -1,5 +1,6 @@
 import pMap from "p-map";
 import { createStore } from "zustand/vanilla";
+import type { Identity } from "../../shared/identity";
 import { createRereader, ignoreObsFailure, type ObsLink } from "../obs";
 import type { Scenes } from "../scenes";
 import { readItems } from "./reads";
@@ -18,15 +19,18 @@ import { groupsOf, routesFrom, usesOf } from "./tree";
 const SILENT_CHANGES_MS = 20_000;
 const BACKGROUND_READS = 2;
 
+type RenameListener = (from: string, to: string) => void;
+
 /** Keeps every scene's items equal to OBS's, so that the list is there the moment a scene is. */
 export function mirrorSources(obs: ObsLink, scenes: Scenes) {
   const store = createStore<Containers>(() => new Map());
   /** True while all is read and nothing is under way: only then is a missing item really gone. */
   const settled = createStore(() => false);
   const dispatch = (change: SourcesChange) => store.setState((state) => reduceSources(state, change), true);
-  /** OBS goes on listing a removed source until its scene is next rendered. */
+  /** UUIDs, or else names: OBS goes on listing a removed source until its scene is next rendered. */
   const removed = new Set<string>();
   const reading = new Set<string>();
+  const renameListeners = new Set<RenameListener>();
   let sweeps = 0;
 
   const sceneNames = () => scenes.store.getState().scenes.map(({ name }) => name);
@@ -38,7 +42,12 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
       return readItems(obs, container, isGroup(container)).finally(() => reading.delete(container));
     },
     (items, container) =>
-      items && dispatch({ type: "listed", container, items: items.filter(({ name }) => !removed.has(name)) }),
+      items &&
+      dispatch({
+        type: "listed",
+        container,
+        items: items.filter(({ name, uuid }) => !removed.has(uuid ?? name)),
+      }),
   );
 
   /** A move into a group is announced for its scene alone, so a scene is always read with its groups. */
@@ -100,12 +109,13 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
     }
   });
 
-  /** A scene on another canvas can have the name of one of ours. */
-  function isOurs({ sceneName, sceneUuid }: { sceneName: string; sceneUuid?: string }) {
-    const known =
-      scenes.store.getState().scenes.find(({ name }) => name === sceneName) ??
-      usesOf(store.getState(), sceneName)[0];
-    return known !== undefined && known.uuid === sceneUuid;
+  /** A scene on another canvas can have the name of one of ours. An OBS without UUIDs has one canvas. */
+  function isOurs({ sceneUuid }: { sceneUuid?: string }) {
+    const isIt = ({ uuid }: Identity) => uuid === sceneUuid;
+    return (
+      scenes.store.getState().scenes.some(isIt) ||
+      [...store.getState().values()].some((items) => items.some(isIt))
+    );
   }
 
   const rereadShown = createRereader(
@@ -122,9 +132,12 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
   }
 
   function rename(from: string, to: string) {
+    renameListeners.forEach((listener) => listener(from, to));
     dispatch({ type: "renamed", from, to });
     removed.delete(to);
-    sweepSoon([...holdersOf(to), ...reading]);
+    // Either name may have passed to another scene since.
+    const namesakes = sceneNames().filter((name) => name === from || name === to);
+    sweepSoon([...namesakes, ...holdersOf(to), ...reading]);
   }
 
   obs.on(
@@ -142,23 +155,27 @@ export function mirrorSources(obs: ObsLink, scenes: Scenes) {
     obs.on(type, (event) => isOurs(event) && sweepSoon([event.sceneName]));
   }
   obs.on("InputNameChanged", ({ oldInputName, inputName }) => rename(oldInputName, inputName));
-  obs.on("SceneNameChanged", ({ oldSceneName, sceneName, sceneUuid }) => {
-    if ([oldSceneName, sceneName].some((name) => isOurs({ sceneName: name, sceneUuid })))
-      rename(oldSceneName, sceneName);
-  });
+  obs.on("SceneNameChanged", (event) => isOurs(event) && rename(event.oldSceneName, event.sceneName));
 
-  function noteRemoved(source: string) {
-    removed.add(source);
-    sweepSoon(holdersOf(source));
+  function noteRemoved(name: string, uuid?: string) {
+    removed.add(uuid ?? name);
+    sweepSoon(holdersOf(name));
   }
 
-  const noteCreated = (source: string) => removed.delete(source) && sweepSoon(sceneNames());
-  obs.on("InputRemoved", ({ inputName }) => noteRemoved(inputName));
-  obs.on("SceneRemoved", (event) => isOurs(event) && noteRemoved(event.sceneName));
-  obs.on("InputCreated", ({ inputName }) => noteCreated(inputName));
-  obs.on("SceneCreated", ({ sceneName }) => noteCreated(sceneName));
+  const noteCreated = (name: string, uuid?: string) =>
+    removed.delete(uuid ?? name) && sweepSoon(sceneNames());
+  obs.on("InputRemoved", ({ inputName, inputUuid }) => noteRemoved(inputName, inputUuid));
+  obs.on("SceneRemoved", ({ sceneName, sceneUuid }) => noteRemoved(sceneName, sceneUuid));
+  obs.on("InputCreated", ({ inputName, inputUuid }) => noteCreated(inputName, inputUuid));
+  obs.on("SceneCreated", ({ sceneName, sceneUuid }) => noteCreated(sceneName, sceneUuid));
 
-  return { store, settled, noteShown };
+  /** Tells of a source, group or scene of ours that is renamed, just before the store does. */
+  function onRenamed(listener: RenameListener) {
+    renameListeners.add(listener);
+    return () => void renameListeners.delete(listener);
+  }
+
+  return { store, settled, noteShown, onRenamed };
 }
 
 export type SourcesMirror = ReturnType<typeof mirrorSources>;

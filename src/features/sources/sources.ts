@@ -18,7 +18,7 @@ export async function createSources({
   ...core
 }: Core & { obs: ObsLink; scenes: Scenes; pictures: Pictures }) {
   const mirror = mirrorSources(obs, scenes);
-  const { store } = mirror;
+  const { store, onRenamed } = mirror;
   const visibility = createVisibility(obs, scenes, mirror, core.toasts);
   const refreshPictures = (changed: string) => pictures.refresh(withAncestors(store.getState(), changed));
   /** For each source hidden in every scene, where it was shown before. */
@@ -29,6 +29,15 @@ export async function createSources({
       if (before.has(name) && before.get(name) !== items) refreshPictures(name);
   });
   scenes.store.subscribe((state, before) => state.home !== before.home && undoable.setState(new Map(), true));
+
+  onRenamed((from, to) => {
+    const follow = (name: string) => (name === from ? to : name);
+    const entries = [...undoable.getState()].map(
+      ([source, uses]) =>
+        [follow(source), uses.map(({ container, id }) => ({ container: follow(container), id }))] as const,
+    );
+    undoable.setState(new Map(entries), true);
+  });
 
   /** In studio mode that includes where only the aired copy still shows it. */
   function shownUses(source: string): Address[] {
@@ -42,7 +51,8 @@ export async function createSources({
   return {
     ...visibility,
     store,
-    pins: await createPins(core, obs, scenes, mirror),
+    onRenamed,
+    pins: await createPins(core, scenes, mirror),
     filters: createFilters(core, obs, refreshPictures),
     undoable,
     shownUses,

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { renamed, type Identity } from "../../shared/identity";
-import { withEntry } from "../../shared/maps";
+import { withEntry, withoutEntry } from "../../shared/maps";
 
 /** One use of a source in a scene or group. */
 export interface Item extends Identity {
@@ -54,9 +54,13 @@ export function reduceSources(state: Containers, change: SourcesChange): Contain
     case "renamed": {
       const { from, to } = change;
       return new Map(
-        [...state].map(([name, items]) => [
+        // What was known under the new name is of an earlier scene, or of this one read early.
+        [...(state.has(from) ? withoutEntry(state, to) : state)].map(([name, items]) => [
           name === from ? to : name,
-          items.map((item) => renamed(item, from, to)),
+          replaceEqualDeep(
+            items,
+            items.map((item) => renamed(item, from, to)),
+          ),
         ]),
       );
     }

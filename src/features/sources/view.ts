@@ -10,6 +10,7 @@ export type Timing = "atOnce" | "waits" | "stillOnAir";
 interface ViewParts {
   containers: Containers;
   aired: Containers;
+  isSceneItselfOnAir: boolean;
   wishes: ReadonlyMap<string, VisibilityWish>;
   program: string | null;
   studioMode: boolean;
@@ -22,7 +23,8 @@ export interface SideView {
 }
 
 /** The items as one side shows them: under Program as viewers have them, and with unconfirmed taps on top. */
-export function viewFrom({ containers, aired, wishes, program, studioMode, side }: ViewParts): SideView {
+export function viewFrom(parts: ViewParts): SideView {
+  const { containers, aired, isSceneItselfOnAir, wishes, program, studioMode, side } = parts;
   let shown = containers;
   if (program !== null && studioMode && side === "program") {
     const asAired = containers.get(program)?.map((item) => ({
@@ -43,8 +45,11 @@ export function viewFrom({ containers, aired, wishes, program, studioMode, side 
     containers: shown,
     timingOf(item) {
       if (item.container !== program && onAir.get(item.container)?.isOpen) return "atOnce";
-      if (!studioMode || item.isShown === (itemAt(aired, item)?.isShown ?? false)) return null;
-      return item.container === program && !item.isShown ? "stillOnAir" : "waits";
+      if (!studioMode) return null;
+      const wasAired = itemAt(aired, item)?.isShown ?? false;
+      if (item.container === program && wasAired && !item.isShown) return "stillOnAir";
+      if (item.container === program && isSceneItselfOnAir) return "atOnce";
+      return item.isShown === wasAired ? null : "waits";
     },
   };
 }

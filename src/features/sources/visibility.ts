@@ -20,11 +20,15 @@ export function createVisibility(obs: ObsLink, scenes: Scenes, mirror: SourcesMi
   }
 
   const wishes = createWishes<VisibilityWish>({
-    async send(key, { isShown, side }) {
+    async send(key, { isShown, side }): Promise<void> {
       const address = addressOf(key);
-      await obs.request("SetSceneItemEnabled", { ...inObsTerms(address), sceneItemEnabled: isShown });
-      mirror.noteShown(address, isShown);
-      if (needsReairing(address, side)) await scenes.reair(address.container);
+      await scenes.edit(async () => {
+        await obs.request("SetSceneItemEnabled", { ...inObsTerms(address), sceneItemEnabled: isShown });
+        mirror.noteShown(address, isShown);
+      });
+      if (!needsReairing(address, side)) return;
+      await scenes.reair(address.container);
+      aired.noteAired(address, isShown);
     },
     onRefused(key, { isShown }, error) {
       const name = itemAt(mirror.store.getState(), addressOf(key))?.name;
@@ -42,17 +46,17 @@ export function createVisibility(obs: ObsLink, scenes: Scenes, mirror: SourcesMi
   const aired = trackAired({
     obs,
     scenes,
-    containers: mirror.store,
+    mirror,
     isOnItsWay: (container, { id }) =>
       wishes.store.getState().get(keyOf({ container, id }))?.side === "program",
   });
 
   return {
     wishes: wishes.store,
-    aired,
+    aired: aired.store,
     /** Whether this change would re-air a scene that may hold other edits, which the user must agree to. */
     needsConsent: (addresses: Address[], side: Side) =>
-      !aired.getState().isUntouched && addresses.some((address) => needsReairing(address, side)),
+      !aired.store.getState().isUntouched && addresses.some((address) => needsReairing(address, side)),
     /** Resolves with those of the addresses that OBS changed. */
     async setShown(addresses: Address[], wish: VisibilityWish) {
       const granted = await Promise.all(addresses.map((address) => wishes.wish(keyOf(address), wish)));

@@ -1,12 +1,11 @@
 import type { Core } from "../../../shared/core";
-import type { ObsLink } from "../../obs";
 import type { Scenes } from "../../scenes";
 import type { SourcesMirror } from "../mirror";
 import { itemAt, keyOf, type Address } from "../state";
 import { describePin, findPinned, pinSchema, renamePin, type Pin } from "./pin";
 
 /** Only the user deletes a pin: a quitting OBS reports every source as removed. */
-export async function createPins({ newId }: Core, obs: ObsLink, scenes: Scenes, mirror: SourcesMirror) {
+export async function createPins({ newId }: Core, scenes: Scenes, mirror: SourcesMirror) {
   const { store, update } = await scenes.openList({
     key: "pins",
     entry: pinSchema,
@@ -24,9 +23,7 @@ export async function createPins({ newId }: Core, obs: ObsLink, scenes: Scenes, 
     return item !== undefined && keyOf(item) === keyOf(address);
   };
 
-  const rename = (from: string, to: string) => update((pins) => pins.map((pin) => renamePin(pin, from, to)));
-  obs.on("InputNameChanged", ({ oldInputName, inputName }) => rename(oldInputName, inputName));
-  obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) => rename(oldSceneName, sceneName));
+  mirror.onRenamed((from, to) => update((pins) => pins.map((pin) => renamePin(pin, from, to))));
   mirror.settled.subscribe((isSettled) => isSettled && update((pins) => pins.map(upToDate)));
 
   return {
