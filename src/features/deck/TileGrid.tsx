@@ -31,7 +31,7 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
   );
 
   return (
-    <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+    <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {placed.length === 0 ? (
         <>
           <StageMonitor side="program" testID="deck-picture" style={styles.picture} />

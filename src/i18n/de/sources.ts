@@ -34,6 +34,7 @@ export const sources: typeof english = {
       "Dafür wird erneut auf „{{scene}}“ geschnitten. Wartende Änderungen an dieser Szene gehen mit auf Sendung.",
     show: "Zeigen und neu senden",
     hide: "Verbergen und neu senden",
+    overtaken: "Das Programm hat gewechselt, deshalb bleibt „{{name}}“ unverändert.",
   },
   usedIn: "Verwendet in",
   unused: "Keine Szene verwendet diese Quelle mehr",

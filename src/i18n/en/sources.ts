@@ -31,6 +31,7 @@ export const sources = {
     detail: "This cuts to “{{scene}}” again, so any edits waiting in that scene go out too.",
     show: "Show and re-air",
     hide: "Hide and re-air",
+    overtaken: "The program changed, so “{{name}}” was left as it was.",
   },
   usedIn: "Used in",
   unused: "No scene uses this source any more",

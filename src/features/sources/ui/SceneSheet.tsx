@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../app/theme";
@@ -9,15 +10,22 @@ import { useObsReady } from "../../obs";
 import { Monitor, useScenes, useScenesState } from "../../scenes";
 import { SourceList } from "./SourceList";
 import { StageMonitor } from "./StageMonitor";
+import { useSheetSubject } from "./useSheetSubject";
 
 /** A scene opened without airing it: a large picture and its sources, to prepare it. */
-export function SceneSheet({ scene, onClose }: { scene: string; onClose: () => void }) {
+export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClose: () => void }) {
   const { t } = useTranslation();
+  const scene = useSheetSubject(openedAs, onClose);
   const { pick } = useScenes();
   const { isLandscape } = useFormFactor();
   const studioMode = useScenesState((state) => state.studioMode);
   const isOnProgram = useScenesState((state) => state.program === scene);
   const pictureStyle = isLandscape ? styles.fill : styles.wide;
+  const isGone = useScenesState((state) => !state.scenes.some(({ name }) => name === scene));
+
+  useEffect(() => {
+    if (isGone) onClose();
+  }, [isGone, onClose]);
 
   return (
     <Sheet

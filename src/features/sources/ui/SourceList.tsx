@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 import { useStore } from "zustand";
-import { space } from "../../../app/theme";
 import { Button } from "../../../components/Button";
 import { Placeholder } from "../../../components/Placeholder";
 import { useScenesState, type Side } from "../../scenes";
@@ -104,6 +103,7 @@ export function SourceList({ scene, side, onShowAll }: SourceListProps) {
         renderItem={({ item, index }) => renderRow(item, index)}
         onReorder={movePin}
         windowSize={3}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
       />
     );

@@ -14,10 +14,12 @@ import { usesOf, withAncestors } from "../tree";
 import { Eye } from "./Eye";
 import { FilterGroup } from "./FilterGroup";
 import { useReairConsent } from "./useReairConsent";
+import { useSheetSubject } from "./useSheetSubject";
 
 /** One source across the whole collection: its picture, its filters and every place that uses it. */
-export function SourceSheet({ source, onClose }: { source: string; onClose: () => void }) {
+export function SourceSheet({ source: openedAs, onClose }: { source: string; onClose: () => void }) {
   const { t } = useTranslation();
+  const source = useSheetSubject(openedAs, onClose);
   const sources = useSources();
   const { containers } = useSideView("program");
   const { all: scenes } = useSceneNames();

@@ -1,7 +1,8 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Confirmation } from "../../../components/Confirmation";
-import { useScenesState } from "../../scenes";
+import { useCore } from "../../../shared/core";
+import { useScenes, useScenesState } from "../../scenes";
 import { useSources } from "../hooks";
 import type { Address } from "../state";
 import type { VisibilityWish } from "../visibility";
@@ -16,9 +17,25 @@ interface Change extends VisibilityWish {
 /** Makes a change at once or, where it would air other edits with it, after `question` is answered. */
 export function useReairConsent() {
   const { t } = useTranslation();
+  const { toasts } = useCore();
+  const { store } = useScenes();
   const { needsConsent, setShown } = useSources();
   const [asked, setAsked] = useState<Change | null>(null);
   const scene = useScenesState((state) => asked && state.program);
+
+  // The question is about one scene on air. Under another, a yes would change or re-air the wrong thing.
+  useEffect(() => {
+    if (!asked) return;
+    return store.subscribe(({ home, program }, before) => {
+      if (home === before.home && program === before.program) return;
+      setAsked(null);
+      toasts.show({
+        tone: "error",
+        topic: "reair",
+        text: (say) => say("sources.reair.overtaken", { name: asked.name }),
+      });
+    });
+  }, [asked, store, toasts]);
 
   const carryOut = useCallback(
     ({ addresses, isShown, side, make }: Change) => (make ? make() : setShown(addresses, { isShown, side })),

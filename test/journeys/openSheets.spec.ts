@@ -1,0 +1,34 @@
+import { connectThroughForm } from "../support/connect";
+import { button, expect, test, toggle } from "../support/journey";
+import { startFakeObs } from "../support/obs";
+import { hold } from "../support/touch";
+
+test("an open sheet or question follows what changes in OBS, or closes", async ({ page, keep }) => {
+  const obs = keep(await startFakeObs());
+  await obs.call("SetCurrentProgramScene", { sceneName: "Gameplay" });
+  await obs.call("SetStudioModeEnabled", { studioModeEnabled: true });
+  await connectThroughForm(page, obs);
+  const sheet = page.getByRole("dialog");
+
+  await hold(button(page, "Be Right Back"), 1200);
+  await expect(sheet).toContainText("Not on program");
+  await obs.call("SetSceneName", { sceneName: "Be Right Back", newSceneName: "Pause" });
+  await expect(page.getByTestId("scene-picture")).toHaveAccessibleName("Pause");
+  await expect(toggle(sheet, "Show Be Right Back Fill")).toBeChecked();
+  await obs.call("RemoveScene", { sceneName: "Pause" });
+  await expect(sheet).toHaveCount(0);
+
+  await page.getByRole("tab", { name: "Program" }).tap();
+  await toggle(page, "Show Webcam").tap();
+  await expect(sheet).toContainText("This cuts to “Gameplay” again");
+  await obs.call("SetCurrentProgramScene", { sceneName: "Just Chatting" });
+  await expect(sheet).toHaveCount(0);
+  await expect(page.getByTestId("toast")).toContainText("“Webcam” was left as it was");
+
+  await button(page, "Details of Webcam 1").tap();
+  await obs.call("SetInputName", { inputName: "Webcam", newInputName: "Face" });
+  await expect(toggle(sheet, "Show Face in Gameplay")).toBeChecked();
+  await obs.call("SetCurrentSceneCollection", { sceneCollectionName: "Podcast" });
+  await expect(sheet).toHaveCount(0);
+  expect(obs.received("SetSceneItemEnabled")).toEqual([]);
+});
