@@ -36,6 +36,16 @@ test("with UUIDs it also follows a rename that the device did not see", async ()
   expect(tileScene()).toBe("Match");
 });
 
+test("it keeps to its scene when another has taken that name meanwhile", async () => {
+  const { obs, link, device, values } = await start("current");
+  device.settings.edit.add("tiles", { kind: "scene", refId: "Empty", size: "1x1" });
+  link.disconnect();
+  await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Match" });
+  await obs.call("SetSceneName", { sceneName: "Empty", newSceneName: "Gameplay" });
+  await link.connect({ ...obs, id: "studio-pc" });
+  expect(values().tiles.map(({ refId }) => refId)).toEqual(["Match", "Gameplay"]);
+});
+
 test("only a signed-in device publishes its scenes and lights, and only their names", async () => {
   const { server, device, lights, values } = await start("current");
   lights.store.setState({ readAt: 1, targets: [{ id: "light:1", name: "Key light", on: true }] });

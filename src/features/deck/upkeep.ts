@@ -1,4 +1,5 @@
 import { MAX_LIST_LENGTH } from "@scenelamp/contract/settings";
+import { z } from "zod";
 import { identitySchema } from "../../shared/identity";
 import type { Lights } from "../lights";
 import type { ObsLink } from "../obs";
@@ -16,26 +17,30 @@ interface DeckNeeds {
 async function followRenames({ obs, scenes, settings }: DeckNeeds) {
   const noted = await scenes.openList({
     key: "tile-scenes",
-    entry: identitySchema,
+    entry: identitySchema.extend({ tileId: z.string() }),
     sceneOf: (scene) => scene,
   });
   const tilesOf = (name: string) =>
     settings.store.getState().tiles.filter(({ kind, refId }) => kind === "scene" && refId === name);
-  const rename = (from: string, to: string) =>
-    tilesOf(from).forEach(({ id }) => settings.edit.update("tiles", id, { refId: to }));
+  const point = (tileId: string, refId: string) => settings.edit.update("tiles", tileId, { refId });
   const note = () =>
-    noted.update(() => scenes.store.getState().scenes.filter(({ name }) => tilesOf(name).length > 0));
+    noted.update(() =>
+      scenes.store
+        .getState()
+        .scenes.flatMap((scene) => tilesOf(scene.name).map(({ id }) => ({ ...scene, tileId: id }))),
+    );
 
   obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) => {
     // A scene of that name on another canvas leaves ours in the list.
     if (!scenes.store.getState().scenes.some(({ name }) => name === oldSceneName))
-      rename(oldSceneName, sceneName);
+      tilesOf(oldSceneName).forEach(({ id }) => point(id, sceneName));
   });
   scenes.store.subscribe((state, before) => {
     if (state.scenes === before.scenes) return;
-    for (const { name, uuid } of noted.store.getState()) {
+    for (const { tileId, name, uuid } of noted.store.getState()) {
       const today = uuid && state.scenes.find((scene) => scene.uuid === uuid);
-      if (today && !state.scenes.some((scene) => scene.name === name)) rename(name, today.name);
+      const isUnedited = tilesOf(name).some(({ id }) => id === tileId);
+      if (today && today.name !== name && isUnedited) point(tileId, today.name);
     }
     note();
   });
