@@ -76,7 +76,7 @@ function afterAnyMix(kinds, version, check) {
     }
   }
   const property = fc.asyncProperty(fc.array(step, { maxLength: 40, size: "max" }), delays, play);
-  return fc.assert(property, { seed: 4455, numRuns: 50 });
+  return fc.assert(property, { seed: 4455, numRuns: 80 });
 }
 
 const picture = ({ stage, sources }) => ({

@@ -7,7 +7,9 @@ import { viewFrom } from "../../src/features/sources/view";
 import { until } from "../../src/shared/waiting";
 
 const PATIENCE_MS = 20_000;
-const EVERYTHING = { has: () => true };
+/** Between two renames a scene can seem to hold itself, so there is a deepest level. */
+const DEEPEST = 8;
+const EVERYTHING = { has: (rowKey) => rowKey.split("/").length <= DEEPEST };
 
 /** The control room's features without its screens, connected to an OBS. */
 export async function connectRemote(core, endpoint, dial = dialObs) {
