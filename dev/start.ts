@@ -1,3 +1,4 @@
+import { mkdirSync } from "node:fs";
 import { execa } from "execa";
 import { startFakeObs } from "../test/support/obs/fake";
 import { DEV_FOLDER, publishSkiaEngine, runExpo } from "./expoCli";
@@ -13,6 +14,8 @@ function optional<Part>(name: string, starting: Promise<Part>) {
   );
 }
 
+// The server starts before the website's first build is done.
+mkdirSync("website/dist", { recursive: true });
 const [obs, server] = await Promise.all([
   optional("sample OBS", startFakeObs({ demo: true, port: SAMPLE_OBS_PORT })),
   optional("server", startDevServer()),

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { DISABLED_OPACITY, TOUCH_SIZE } from "../app/theme";
 import { useCore } from "../shared/core";
@@ -10,8 +11,9 @@ export interface TappableProps extends Omit<PressableProps, "style" | "onPress">
 }
 
 /** The one pressable: named, thumb-sized, and answering a press at once. */
-export function Tappable({ label, onPress, disabled, style, ...rest }: TappableProps) {
+export function Tappable({ label, onPress, onLongPress, disabled, style, ...rest }: TappableProps) {
   const { haptic } = useCore();
+  const wasHeld = useRef(false);
   return (
     <Pressable
       role="button"
@@ -21,6 +23,17 @@ export function Tappable({ label, onPress, disabled, style, ...rest }: TappableP
         onPress?.();
         haptic("tap");
       }}
+      {...(onLongPress && {
+        onLongPress(event) {
+          wasHeld.current = true;
+          onLongPress(event);
+        },
+        // A browser would turn the lift into a click on whatever the long press has opened.
+        onTouchEnd(event) {
+          if (wasHeld.current && event.cancelable) event.preventDefault();
+          wasHeld.current = false;
+        },
+      })}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />

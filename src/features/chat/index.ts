@@ -2,5 +2,5 @@ export { serverChat, type ChatServices } from "./backend";
 export { createChat } from "./chat";
 export { ChatPanel } from "./ChatPanel";
 export { chatServices } from "./deviceServices";
-export { ChatContext, useChat, usePostingObstacle } from "./hooks";
+export { ChatContext, useChat } from "./hooks";
 export { TwitchGroup } from "./TwitchGroup";

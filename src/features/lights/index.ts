@@ -7,7 +7,7 @@ export {
   useLightsState,
   useLightTarget,
 } from "./hooks";
-export { applyChange, type Lighting, type LightTarget } from "./lighting";
+export { applyChange, type Lighting } from "./lighting";
 export type { Lights } from "./lights";
 export { LightsCard } from "./LightsCard";
 export { LightsGroup } from "./LightsGroup";
