@@ -106,3 +106,25 @@ test("a source without a picture is marked so, and asked no more often than any 
   await pass(3000);
   expect([uriOf("Music"), countOf("Music")]).toEqual([null, 2]);
 });
+
+test.each([
+  [10, "Gameplay at 960"],
+  [200, "Gameplay at 320"],
+])("at %d ms a screenshot, a finger on a card leaves its picture as %s", async (takes, uri) => {
+  const { pictures, uriOf } = await start(() => takes);
+  [monitor("Empty"), thumbnail("Gameplay")].forEach(pictures.watch);
+  await pass(500);
+  pictures.expectTap("Gameplay");
+  await pass(240);
+  expect(uriOf("Gameplay")).toBe(uri);
+});
+
+test("a source that a script toggles without pause still leaves OBS a rest between screenshots", async () => {
+  const { pictures, log } = await start();
+  pictures.watch(monitor("Gameplay"));
+  for (let toggles = 0; toggles < 200; toggles++) {
+    pictures.refresh(["Gameplay"]);
+    await pass(5);
+  }
+  expect(log.shots.length).toBeLessThanOrEqual(21);
+});

@@ -3,7 +3,7 @@ import type { Core } from "../../shared/core";
 import { featureContext } from "../../shared/featureContext";
 import { withEntry, withoutEntry } from "../../shared/maps";
 import { ignoreObsFailure, ObsRefusal, type ObsLink } from "../obs";
-import { nextShot, type Frame, type Shot, type Watch } from "./schedule";
+import { nextShot, type Frame, type Watch } from "./schedule";
 
 export const PICTURE_KINDS = {
   monitor: { maxWidth: 960, intervalMs: 1000 },
@@ -11,11 +11,14 @@ export const PICTURE_KINDS = {
 } as const;
 
 const JPEG_QUALITY = 55;
-/** A screenshot takes OBS's graphics lock, so routine ones leave it room to render between them. */
+/** A screenshot takes OBS's graphics lock, so all but a missing picture leave it room to render. */
 const REST_MS = 40;
 /** About as long as a tap lasts. */
 const TOUCH_HOLD_MS = 250;
+const QUICK_SHOT_MS = 80;
 const FRAMES_KEPT = 256;
+
+const isMonitor = ({ intervalMs }: Watch) => intervalMs === PICTURE_KINDS.monitor.intervalMs;
 
 /** Takes one screenshot at a time, of what is on screen, and stands back for commands. */
 export function createPictures({ obs, foreground, onDispose }: Core & { obs: ObsLink }) {
@@ -24,6 +27,7 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
   const outdated = new Set<string>();
   let isShooting = false;
   let restUntil = 0;
+  let monitorShotMs = Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function keep(source: string, frame: Frame) {
@@ -33,7 +37,8 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
     frames.setState(kept.size > FRAMES_KEPT ? withoutEntry(kept, oldest) : kept, true);
   }
 
-  async function shoot({ source, width }: Shot) {
+  async function shoot(watch: Watch) {
+    const { source, width } = watch;
     const askedAt = Date.now();
     isShooting = true;
     outdated.delete(source);
@@ -46,6 +51,7 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
         imageCompressionQuality: JPEG_QUALITY,
       });
       keep(source, { uri: imageData, width, askedAt });
+      if (isMonitor(watch)) monitorShotMs = Date.now() - askedAt;
     } catch (error) {
       if (error instanceof ObsRefusal) keep(source, { uri: null, width, askedAt });
       ignoreObsFailure(error);
@@ -61,16 +67,18 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
     timer = setTimeout(advance, delayMs);
   }
 
+  const isFree = () =>
+    !isShooting &&
+    obs.store.getState().status === "ready" &&
+    foreground.getState() &&
+    obs.commandsInFlight.getState() === 0;
+
   function advance() {
-    const isFree =
-      obs.store.getState().status === "ready" &&
-      foreground.getState() &&
-      obs.commandsInFlight.getState() === 0;
     const now = Date.now();
-    const shot = isFree && !isShooting ? nextShot(watches, frames.getState(), outdated, now) : undefined;
+    const shot = isFree() ? nextShot(watches, frames.getState(), outdated, now) : undefined;
     if (!shot) return;
     if (restUntil > now + TOUCH_HOLD_MS) restUntil = now;
-    const waitMs = shot.isUrgent ? 0 : Math.max(shot.dueAt, restUntil) - now;
+    const waitMs = shot.isUrgent && !outdated.has(shot.source) ? 0 : Math.max(shot.dueAt, restUntil) - now;
     if (waitMs > 0) wakeIn(waitMs);
     else void shoot(shot);
   }
@@ -97,9 +105,16 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
       for (const source of sources) outdated.add(source);
       advance();
     },
-    /** A finger is down, so a command is likely: its answer should not queue behind a picture. */
-    makeWay() {
+    /**
+     * A finger is down on this scene. On a quick link its sharp picture is there by the time the finger
+     * lifts; on a slow one pictures pause, so that OBS's answer does not queue behind one.
+     */
+    expectTap(source?: string) {
       restUntil = Date.now() + TOUCH_HOLD_MS;
+      const width = Math.max(0, ...[...watches].filter(isMonitor).map((watch) => watch.width));
+      if (source !== undefined && width > 0 && monitorShotMs < QUICK_SHOT_MS && isFree()) {
+        void shoot({ source, width, intervalMs: PICTURE_KINDS.monitor.intervalMs });
+      }
     },
     forgetAll() {
       outdated.clear();

@@ -12,7 +12,7 @@ export interface Frame {
   askedAt: number;
 }
 
-export interface Shot extends Watch {
+interface Shot extends Watch {
   dueAt: number;
   /** Missing, too small or known to be out of date, as opposed to a routine refresh. */
   isUrgent: boolean;

@@ -32,6 +32,10 @@ export async function createScenes({ obs, pictures, ...core }: Core & { obs: Obs
   );
   // Another collection may use the same names for other scenes.
   store.subscribe((state, before) => state.home !== before.home && pictures.forgetAll());
+  // Some sources run only while they are shown, so a picture taken off air may lack them.
+  store.subscribe(
+    ({ program }, before) => program !== null && program !== before.program && pictures.refresh([program]),
+  );
 
   function setHidden(names: string[], isHidden: boolean) {
     const { scenes } = store.getState();

@@ -29,6 +29,7 @@ export function SceneButton({ name, ring, onOpen, children, ...rest }: SceneButt
   const colors = useColors();
   const { haptic } = useCore();
   const { pick } = useScenes();
+  const { expectTap } = usePictures();
   const mark = useSceneMark(name);
 
   function open() {
@@ -41,7 +42,7 @@ export function SceneButton({ name, ring, onOpen, children, ...rest }: SceneButt
       {...rest}
       label={mark ? t(`scenes.spoken.${mark}`, { name }) : name}
       disabled={!useObsReady()}
-      onTouchStart={usePictures().makeWay}
+      onTouchStart={() => expectTap(name)}
       onPress={() => pick(name)}
       {...(onOpen && {
         onLongPress: open,

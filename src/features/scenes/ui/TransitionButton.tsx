@@ -20,6 +20,7 @@ export function TransitionButton({ wide, brief, style }: TransitionButtonProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, durationMs } = useChosenTransition();
+  const { expectTap } = usePictures();
   const isPossible = useCanTransition();
   const detail = [name, durationMs && t("scenes.milliseconds", { durationMs })].filter(Boolean).join(" · ");
   return (
@@ -27,7 +28,7 @@ export function TransitionButton({ wide, brief, style }: TransitionButtonProps) 
       label={t("scenes.transition")}
       accessibilityHint={detail}
       disabled={!useObsReady() || !isPossible}
-      onTouchStart={usePictures().makeWay}
+      onTouchStart={() => expectTap()}
       onPress={useScenes().transition}
       style={[styles.button, wide && styles.wide, style]}
     >
