@@ -34,7 +34,9 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
     <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {placed.length === 0 ? (
         <>
-          <StageMonitor side="program" testID="deck-picture" style={styles.picture} />
+          <View style={styles.pictureRoom}>
+            <StageMonitor side="program" testID="deck-picture" style={styles.picture} />
+          </View>
           <Panel inline>
             <SourcesPanel onShowAll={onOpenScene} />
           </Panel>
@@ -68,5 +70,6 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: RING_WIDTH, paddingBottom: space.md },
-  picture: { width: "100%", maxWidth: 520, aspectRatio: 16 / 9 },
+  pictureRoom: { maxWidth: 520 },
+  picture: { aspectRatio: 16 / 9 },
 });

@@ -72,8 +72,11 @@ export function createGate(onSilence: () => void) {
           timer = setTimeout(onSilence, ANSWER_TIMEOUT_MS);
           void send().then(resolve, reject).then(finish).then(hear);
         };
+        const askedAt = Date.now();
         const admit = () => {
-          if (hold) hold.requests.push(admit);
+          // By now the user has given up on that tap.
+          if (isCommand && Date.now() - askedAt > ANSWER_TIMEOUT_MS) interrupt();
+          else if (hold) hold.requests.push(admit);
           else if (isCommand && silence && Date.now() - silence.since > STALL_MS)
             silence.commands.push(admit);
           else start();

@@ -35,7 +35,7 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
       onClose={onClose}
     >
       <View style={[styles.content, isLandscape && styles.sideBySide]}>
-        <View style={[styles.stage, isLandscape && styles.larger]}>
+        <View style={[styles.stage, isLandscape && styles.fill]}>
           {isOnProgram ? (
             <StageMonitor side="program" testID="scene-picture" style={pictureStyle} />
           ) : (
@@ -50,7 +50,7 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
             }}
           />
         </View>
-        <Panel style={styles.list}>
+        <Panel inline={isLandscape} style={[styles.list, isLandscape && styles.listBeside]}>
           <SourceList scene={scene} side={isOnProgram ? "program" : "preview"} />
         </Panel>
       </View>
@@ -62,8 +62,8 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: space.md, padding: space.md },
   sideBySide: { flexDirection: "row" },
   stage: { gap: space.md },
-  larger: { flex: 1.9 },
   fill: { flex: 1 },
   wide: { aspectRatio: 16 / 9 },
-  list: { minWidth: 290, paddingTop: 10 },
+  list: { paddingTop: 10 },
+  listBeside: { width: "34.5%", minWidth: 290 },
 });
