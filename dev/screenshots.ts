@@ -1,6 +1,6 @@
 import { chromium } from "@playwright/test";
 import { chromiumOptions, PHONE, TABLET } from "../test/support/browser";
-import { serveWebApp } from "../test/support/webApp";
+import { serveWebApp } from "../test/support/browser/webApp";
 
 /** The README and the website's front page both show these. */
 const FOLDER = "website/src/pictures";

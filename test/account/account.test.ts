@@ -4,15 +4,16 @@ import { explainFailure } from "../../src/features/account/failures";
 import { createMemoryStore } from "../../src/features/demo/memoryStore";
 import { startPush } from "../../src/features/push";
 import { createTranslator } from "../../src/i18n/translator";
-import { openAccountDevice } from "../support/accountDevice";
+import { openAccountDevice } from "../support/app/account";
 import { startServer } from "../support/server";
+import { wrongCode } from "../support/server/people";
+import { eventually } from "../support/waiting";
 
 let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
 const { t } = createTranslator("en");
-const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 10 });
 const statusOf = ({ account }) => account.store.getState().status;
 const refusalOf = (attempt) => attempt.catch((error) => explainFailure(error)(t));
 
@@ -59,9 +60,7 @@ test("the mail is in the app's language, and each refusal says what to do", asyn
   expect(server.mails.at(-1).text).toMatch(/Minuten/);
 
   const code = server.codeFor(email);
-  expect(await refusalOf(account.signIn(email, code === "000000" ? "000001" : "000000"))).toMatch(
-    /not right/,
-  );
+  expect(await refusalOf(account.signIn(email, wrongCode(code)))).toMatch(/not right/);
   server.clock.advance(11 * 60_000);
   expect(await refusalOf(account.signIn(email, code))).toMatch(/Ask for a new one/);
 

@@ -1,10 +1,10 @@
+import { createServerSocket } from "@scenelamp/contract/client";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createStore } from "zustand/vanilla";
-import { createServerSocket } from "@scenelamp/contract/client";
 import { serverChat } from "../../src/features/chat/backend";
 import { createChat } from "../../src/features/chat/chat";
 import { createDemoChat } from "../../src/features/demo/chat/backend";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 import { chatFrame } from "./frames";
 
 const UNCONFIRMED = "Your message was not confirmed. Check the chat before you send it again.";

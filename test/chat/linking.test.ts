@@ -1,13 +1,14 @@
-import { expect, test } from "vitest";
 import { APP_RETURN_URL } from "@scenelamp/contract/chat";
+import { expect, test } from "vitest";
 import { HOUR_MS, MINUTE_MS } from "../../server/src/time";
 import { OTHER_CHANNEL, STREAMER } from "../support/twitch";
 import { ticketFrom } from "../support/twitch/chatServer";
-import { eventually, openDevice, setStage, until } from "./stage";
+import { waitFor, waitUntil } from "../support/waiting";
+import { openDevice, setStage } from "./stage";
 
 const { server, twitch, link, addStreamer, goLive, goLiveLinked } = await setStage();
 
-const becomes = (device, status) => eventually(() => expect(device.sees().status).toMatchObject(status));
+const becomes = (device, status) => waitFor(() => expect(device.sees().status).toMatchObject(status));
 const followersOf = ({ frames }) =>
   frames.filter(({ type }) => type === "event").map(({ event }) => event.user);
 
@@ -20,12 +21,12 @@ test("connecting asks for two scopes, and disconnecting revokes them but keeps c
     login: STREAMER,
   });
   await becomes(device, { link: "linked", login: STREAMER });
-  await until(twitch.followWatchers);
+  await waitUntil(twitch.followWatchers);
 
   expect((await streamer.request("DELETE", "/twitch/link")).status).toBe(204);
   expect(twitch.consents()).toEqual([]);
   await becomes(device, { link: "notLinked", login: null, feed: "live" });
-  await until(() => twitch.eventSockets() === 0);
+  await waitUntil(() => twitch.eventSockets() === 0);
 });
 
 test("an attempt works once, and only for the account that began it", async () => {
@@ -94,11 +95,11 @@ test("each follow comes once: through repeats, a move to a new socket and a drop
   twitch.follow("repeated");
   await twitch.moveEventSub();
   twitch.follow("after_move");
-  await until(() => followersOf(device).includes("after_move"));
+  await waitUntil(() => followersOf(device).includes("after_move"));
 
   twitch.dropEventSub();
   twitch.follow("during_gap");
-  await eventually(() =>
+  await waitFor(() =>
     expect(followersOf(device)).toEqual(["before_launch", "repeated", "after_move", "during_gap"]),
   );
   expect(twitch.eventSockets()).toBe(1);
@@ -108,7 +109,7 @@ test("in someone else's channel, posting works and follows are said to be denied
   const { device } = await goLive({ linked: true, channel: OTHER_CHANNEL });
   await becomes(device, { link: "linked", followsDenied: true });
   expect(await device.post("hello")).toBe("ack");
-  await until(() => twitch.eventSockets() === 0);
+  await waitUntil(() => twitch.eventSockets() === 0);
 });
 
 test("a consent withdrawn on Twitch shows as expired, and connecting again mends it", async () => {
@@ -118,7 +119,7 @@ test("a consent withdrawn on Twitch shows as expired, and connecting again mends
   expect(await device.post("hello")).toBe("refused: expired");
 
   await link(streamer);
-  await until(twitch.followWatchers);
+  await waitUntil(twitch.followWatchers);
   expect(await device.post("hello")).toBe("ack");
 });
 

@@ -1,12 +1,13 @@
-import { expect, onTestFinished, test, vi } from "vitest";
 import { POST_DEADLINE_MS } from "@scenelamp/contract/chat";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { scriptedChat } from "../../dev/server/chat";
 import { POST_LIMIT } from "../../server/src/chat/posts";
 import { withConnection } from "../../server/src/database/migrate";
 import { startServer } from "../support/server";
 import { STREAMER } from "../support/twitch";
 import { addStreamer, ticketFrom } from "../support/twitch/chatServer";
-import { eventually, openDevice, setStage, until } from "./stage";
+import { waitFor, waitUntil } from "../support/waiting";
+import { openDevice, setStage } from "./stage";
 
 const { server, twitch, goLive, goLiveLinked } = await setStage();
 
@@ -21,7 +22,7 @@ test("a post is acknowledged and appears in chat once, as one line of plain text
   const { device } = await goLive({ linked: true });
   expect(await device.post('  GG "all"\r\nPRIVMSG #x :y ')).toBe("ack");
   twitch.say("pike", "gg");
-  await eventually(() => expect(device.texts()).toEqual(['GG "all" PRIVMSG #x :y', "gg"]));
+  await waitFor(() => expect(device.texts()).toEqual(['GG "all" PRIVMSG #x :y', "gg"]));
   expect(device.sees().messages[0]).toMatchObject({ login: STREAMER, badges: ["broadcaster/1"] });
 
   device.send({ type: "post", text: 7 });
@@ -49,7 +50,7 @@ test("a post that Twitch leaves unanswered ends at its deadline", async () => {
   const outcome = twitch
     .source()
     .app.post({ userId: "1", accessToken: () => "any" }, "1", "hello", deadline.signal);
-  await until(() => twitch.calls("post"));
+  await waitUntil(() => twitch.calls("post"));
   deadline.abort();
   expect(await outcome).toEqual({ reason: "unconfirmed" });
 });
@@ -64,7 +65,7 @@ test("a post that waited for the database until its deadline is not sent late", 
     await blocker.query("begin; lock twitch_links");
     const socket = await server.connect(streamer.token);
     socket.send({ type: "post", text: "too late" });
-    await until(() => timeout.mock.calls.flat().includes(POST_DEADLINE_MS));
+    await waitUntil(() => timeout.mock.calls.flat().includes(POST_DEADLINE_MS));
     deadline.abort();
     return socket;
   });
@@ -108,7 +109,7 @@ test("two processes share refreshed tokens, although each refresh token works on
   const { streamer, device } = await goLiveLinked();
   const validations = twitch.calls("validate");
   const elsewhere = await openDevice(await server.startTwin(), streamer);
-  await until(() => twitch.calls("validate") > validations && twitch.calls("followers") === 2);
+  await waitUntil(() => twitch.calls("validate") > validations && twitch.calls("followers") === 2);
 
   for (const devices of [[device, elsewhere], [elsewhere], [device, elsewhere]]) {
     twitch.expireAccessTokens();
@@ -128,9 +129,9 @@ test("a server without Twitch credentials reads chat and says that posting is no
 
 test("the dev server's scripted chat is full at once, links without Twitch and can refuse a post", async () => {
   const { streamer, device } = await goLiveOn(scriptedChat());
-  await until(() => device.texts().length > 20 && device.sees().events.length > 0);
+  await waitUntil(() => device.texts().length > 20 && device.sees().events.length > 0);
   await streamer.finishLink(await ticketFrom(await streamer.beginLink()));
-  await until(() => device.sees().status.link === "linked");
+  await waitUntil(() => device.sees().status.link === "linked");
 
   expect(await device.post("please refuse this")).toMatch(/^refused: declined/);
   expect(await device.post("good evening")).toBe("ack");

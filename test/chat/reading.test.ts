@@ -1,9 +1,10 @@
-import { expect, onTestFinished, test, vi } from "vitest";
 import { KEPT_EVENTS } from "@scenelamp/contract/chat";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { LINGER_MS } from "../../server/src/chat/rooms";
 import { piecesOf } from "../../src/features/chat/pieces";
 import { OTHER_CHANNEL, STREAMER } from "../support/twitch";
-import { eventually, openDevice, setStage, until } from "./stage";
+import { waitFor, waitUntil } from "../support/waiting";
+import { openDevice, setStage } from "./stage";
 
 const { server, twitch, goLive } = await setStage();
 
@@ -15,7 +16,7 @@ const eventsOf = (device) =>
 
 async function leaveForGood(device) {
   device.close();
-  await until(() => {
+  await waitUntil(() => {
     server.clock.advance(LINGER_MS);
     return twitch.readers().length === 0;
   });
@@ -31,7 +32,7 @@ test("a channel name alone gives chat with colours, badges and emotes", async ()
   });
   twitch.say("oakenshire", "\x01ACTION Kappa waves\x01", { emotes: "25:0-4", "display-name": "" });
 
-  await eventually(() => expect(device.texts()).toEqual(["👩‍🚀 Kappa hi", "Kappa waves"]));
+  await waitFor(() => expect(device.texts()).toEqual(["👩‍🚀 Kappa hi", "Kappa waves"]));
   const [first, second] = device.sees().messages;
   expect(first).toMatchObject({
     user: "PikeWall",
@@ -42,7 +43,7 @@ test("a channel name alone gives chat with colours, badges and emotes", async ()
   expect(piecesOf(first, STREAMER).map(({ text }) => text)).toEqual(["👩‍🚀 ", "Kappa", " hi"]);
   expect(first.emoteUrls[25]).toMatch(/\/25\/static\/dark\/2\.0$/);
   expect(second.user).toBe("oakenshire");
-  await eventually(() => expect(device.sees().badges["subscriber/0"].title).toBe("Lamplighter"));
+  await waitFor(() => expect(device.sees().badges["subscriber/0"].title).toBe("Lamplighter"));
 });
 
 test("subs, raids and bits are events, and a gift of 50 subs is one", async () => {
@@ -55,7 +56,7 @@ test("subs, raids and bits are events, and a gift of 50 subs is one", async () =
   twitch.say("relic", "Cheer100", { bits: 100 });
   twitch.raid("scout", 42);
 
-  await eventually(() =>
+  await waitFor(() =>
     expect(eventsOf(device)).toEqual([
       ["sub", "luna", 1, false],
       ["sub", "pike", 14, false],
@@ -78,14 +79,14 @@ test("what moderators delete disappears, and never reaches a device that joins l
   twitch.say("bot", "unwanted advert");
   twitch.ban("bot");
   twitch.say("oak", "thanks");
-  await eventually(() => expect(device.texts()).toEqual(["sorry", "calm again", "thanks"]));
+  await waitFor(() => expect(device.texts()).toEqual(["sorry", "calm again", "thanks"]));
 
   const late = await openDevice(server, streamer);
-  await eventually(() => expect(late.texts()).toEqual(device.texts()));
+  await waitFor(() => expect(late.texts()).toEqual(device.texts()));
   expect(JSON.stringify(late.frames)).not.toContain("unwanted");
 
   twitch.clearChat();
-  await eventually(() => expect(device.texts()).toEqual([]));
+  await waitFor(() => expect(device.texts()).toEqual([]));
 });
 
 test("one connection serves all devices, bridges a short absence and closes after the last has left", async () => {
@@ -101,7 +102,7 @@ test("one connection serves all devices, bridges a short absence and closes afte
   await Promise.all([tablet.closed, phone.closed]);
   twitch.say("oak", "to nobody");
   const back = await openDevice(server, streamer);
-  await eventually(() => expect(back.texts()).toEqual(["to both", "to nobody"]));
+  await waitFor(() => expect(back.texts()).toEqual(["to both", "to nobody"]));
   expect(twitch.joins()).toBe(joins);
 
   await leaveForGood(back);
@@ -110,7 +111,7 @@ test("one connection serves all devices, bridges a short absence and closes afte
 test("the newest events are there at the next launch, and only for their own account", async () => {
   const { streamer, device } = await goLive();
   for (let raiders = 1; raiders <= KEPT_EVENTS + 5; raiders++) twitch.raid("scout", raiders);
-  await until(() => device.sees().events[0]?.amount === KEPT_EVENTS + 5);
+  await waitUntil(() => device.sees().events[0]?.amount === KEPT_EVENTS + 5);
   await leaveForGood(device);
 
   const next = await openDevice(server, streamer);
@@ -126,9 +127,9 @@ test("a change of channel reaches a device on another process, and leaves nothin
   await device.next("event");
 
   await streamer.setChannel(OTHER_CHANNEL);
-  await eventually(() => expect(twitch.readers()).toEqual([OTHER_CHANNEL, OTHER_CHANNEL]));
+  await waitFor(() => expect(twitch.readers()).toEqual([OTHER_CHANNEL, OTHER_CHANNEL]));
   twitch.say("oak", "new channel", { channel: OTHER_CHANNEL });
-  await eventually(() => expect(device.texts()).toEqual(["new channel"]));
+  await waitFor(() => expect(device.texts()).toEqual(["new channel"]));
   expect(device.sees().events).toEqual([]);
 });
 
@@ -138,7 +139,7 @@ test("a deleted account leaves Twitch at once", async () => {
   const held = vi.spyOn(server.clock, "now").mockReturnValue(server.clock.now());
   onTestFinished(() => held.mockRestore());
   await streamer.request("DELETE", "/account");
-  await eventually(() => expect(twitch.readers()).toEqual([]));
+  await waitFor(() => expect(twitch.readers()).toEqual([]));
 });
 
 test("a channel that does not exist is named as such", async () => {
@@ -155,5 +156,5 @@ test("when Twitch restarts, devices hear of the gap and chat goes on", async () 
   expect(await device.next("chatStatus")).toMatchObject({ feed: "interrupted" });
   expect(await device.next("chatStatus")).toMatchObject({ feed: "live" });
   twitch.say("pike", "after");
-  await eventually(() => expect(device.texts()).toEqual(["before", "after"]));
+  await waitFor(() => expect(device.texts()).toEqual(["before", "after"]));
 });

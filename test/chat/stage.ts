@@ -1,17 +1,15 @@
-import { afterAll, afterEach, vi } from "vitest";
 import { chatFrameSchema } from "@scenelamp/contract/chat";
+import { afterAll, afterEach } from "vitest";
 import { NO_CHAT, reduceChat } from "../../src/features/chat/state";
 import { startChatServer } from "../support/twitch/chatServer";
-
-export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 10 });
-export const until = (check) => vi.waitUntil(check, { timeout: 20_000, interval: 10 });
+import { waitUntil } from "../support/waiting";
 
 /** A socket whose frames go through the app's own schema and reducer. */
 export async function openDevice(server, { token }) {
   const socket = await server.connect(token);
   const sees = () =>
     socket.frames.flatMap((frame) => chatFrameSchema.safeParse(frame).data ?? []).reduce(reduceChat, NO_CHAT);
-  await until(() => sees().status && (sees().status.feed !== "joining" || !sees().status.channel));
+  await waitUntil(() => sees().status && (sees().status.feed !== "joining" || !sees().status.channel));
   return {
     ...socket,
     sees,
@@ -19,7 +17,7 @@ export async function openDevice(server, { token }) {
     async post(text) {
       const id = crypto.randomUUID();
       socket.send({ type: "post", id, text });
-      const { type, reason, detail } = await until(() => socket.frames.find((frame) => frame.id === id));
+      const { type, reason, detail } = await waitUntil(() => socket.frames.find((frame) => frame.id === id));
       return [type, reason, detail].filter(Boolean).join(": ");
     },
   };
@@ -41,7 +39,7 @@ export async function setStage() {
       await setChannel("");
       await request("DELETE", "/twitch/link");
     }
-    await until(() => twitch.readers().length + twitch.eventSockets() === 0);
+    await waitUntil(() => twitch.readers().length + twitch.eventSockets() === 0);
     twitch.forget();
   });
   afterAll(stage.stop);
@@ -59,8 +57,8 @@ export async function setStage() {
       const streamer = await addStreamer({ linked: true });
       const validations = twitch.calls("validate");
       const device = await openDevice(server, streamer);
-      await until(() => twitch.calls("validate") > validations && twitch.calls("followers") > 0);
-      await until(() => device.sees().badges["moderator/1"]);
+      await waitUntil(() => twitch.calls("validate") > validations && twitch.calls("followers") > 0);
+      await waitUntil(() => device.sees().badges["moderator/1"]);
       return { streamer, device };
     },
   };

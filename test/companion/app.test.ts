@@ -2,9 +2,10 @@ import { join } from "node:path";
 import { expect, test, vi } from "vitest";
 import { Refusal } from "../../companion/src/refusal";
 import { lanCompanion } from "../../src/features/companion/client";
+import { expectRefusal, startCompanionApp, startPc } from "../support/app/companion";
+import { createTestCore } from "../support/app/core";
 import { TRACK } from "../support/companion";
-import { expectRefusal, soon, startCompanionApp, startPc } from "../support/companionApp";
-import { createTestCore } from "../support/core";
+import { eventually } from "../support/waiting";
 
 async function startPaired() {
   const [pc, app] = await Promise.all([startPc(), startCompanionApp()]);
@@ -28,7 +29,7 @@ test("the pairing outlasts a restart of the app, with its secret in the keychain
 
   const restarted = await startCompanionApp({ core: createTestCore({ storage, secrets }) });
   expect(restarted.status()).toBe("connecting");
-  await soon(restarted.status).toBe("ready");
+  await eventually(restarted.status).toBe("ready");
 });
 
 test("an unreadable keychain asks for a new pairing instead of stopping the app", async () => {
@@ -45,7 +46,7 @@ test("unpairing forgets the secret and leaves the PC's list", async () => {
 
   expect(app.store.getState()).toEqual({ status: "unpaired", pc: null });
   expect(await app.core.secrets.get("companion.secret")).toBeNull();
-  await soon(pc.page).not.toContain("Kitchen tablet");
+  await eventually(pc.page).not.toContain("Kitchen tablet");
 });
 
 test("a device revoked at the PC says so and plays nothing", async () => {
@@ -53,7 +54,7 @@ test("a device revoked at the PC says so and plays nothing", async () => {
   await pc.submit("/page/devices/revoke", /value="([\da-f-]{36})"/.exec(await pc.page())[1]);
 
   expect(await app.playSound({ pcFilePath: pc.horn })).toBe(false);
-  await soon(app.store.getState).toMatchObject({ status: "unpaired", pc: { name: "Studio PC" } });
+  await eventually(app.store.getState).toMatchObject({ status: "unpaired", pc: { name: "Studio PC" } });
   expect(app.core.toastTexts()).toEqual([expect.stringContaining("not paired")]);
   expect(pc.desktop.playing).toEqual([]);
 });
@@ -62,11 +63,11 @@ test("a PC that goes away keeps its last track, comes back by itself, and replay
   const { pc, app } = await startPaired();
   await pc.quit();
   expect(await app.playSound({ pcFilePath: pc.horn })).toBe(false);
-  await soon(app.status).toBe("unreachable");
+  await eventually(app.status).toBe("unreachable");
   expect([app.reading(), app.lastTrack().track]).toEqual([null, TRACK]);
 
   await pc.restart();
-  await soon(app.status).toBe("ready");
+  await eventually(app.status).toBe("ready");
   expect(pc.desktop.playing).toEqual([]);
 });
 
@@ -88,7 +89,7 @@ test("nothing is asked of the PC while the app is in the background", async () =
   await app.refresh();
   expect(app.reading().track).toEqual(TRACK);
   app.core.foreground.setState(true);
-  await soon(() => app.reading().track.title).toBe("Market Day");
+  await eventually(() => app.reading().track.title).toBe("Market Day");
 });
 
 test("a missing file is named", async () => {
@@ -117,7 +118,7 @@ test("sounds still play when the music cannot be read", async () => {
   const { pc, app } = await startPaired();
   pc.desktop.music.read = vi.fn().mockRejectedValue(new Refusal("musicUnavailable"));
   expect(await app.playSound({ pcFilePath: pc.horn })).toBe(true);
-  await soon(app.reading).toMatchObject({ musicReadable: false, track: null, soundsPlaying: 1 });
+  await eventually(app.reading).toMatchObject({ musicReadable: false, track: null, soundsPlaying: 1 });
 });
 
 test("only web links open, and only so many a minute", async () => {

@@ -4,8 +4,8 @@ import { createStore } from "zustand/vanilla";
 import { CompanionFailure } from "../../src/features/companion/failure";
 import { followLastTrack } from "../../src/features/companion/lastTrack";
 import { createPcLink } from "../../src/features/companion/pcLink";
+import { createTestCore } from "../support/app/core";
 import { TRACK } from "../support/companion";
-import { createTestCore } from "../support/core";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

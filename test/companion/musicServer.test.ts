@@ -1,8 +1,9 @@
 import { expect, onTestFinished, test } from "vitest";
-import { openAccountDevice } from "../support/accountDevice";
+import { openAccountDevice } from "../support/app/account";
+import { startCompanionApp, startPc } from "../support/app/companion";
 import { TRACK } from "../support/companion";
-import { soon, startCompanionApp, startPc } from "../support/companionApp";
 import { startServer } from "../support/server";
+import { eventually } from "../support/waiting";
 
 test("a track that one device hears from the PC reaches an unpaired one through the server", async () => {
   const server = await startServer();
@@ -13,7 +14,7 @@ test("a track that one device hears from the PC reaches an unpaired one through 
 
   await (await startCompanionApp({ account })).pairWith(await startPc());
   const unpaired = await startCompanionApp({ account });
-  await soon(() => {
+  await eventually(() => {
     for (const isInFront of [false, true]) unpaired.core.foreground.setState(isInFront);
     return unpaired.lastTrack()?.track;
   }).toEqual(TRACK);

@@ -1,6 +1,6 @@
 import { dirname, join } from "node:path";
 import { expect, test } from "vitest";
-import { expectRefusal, startPc } from "../support/companionApp";
+import { expectRefusal, startPc } from "../support/app/companion";
 
 test.each([
   ["another computer", { remoteAddress: "192.0.2.7", headers: { "x-forwarded-for": "127.0.0.1" } }],

@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { lanCompanion } from "../../src/features/companion/client";
-import { expectRefusal, startPc } from "../support/companionApp";
+import { expectRefusal, startPc } from "../support/app/companion";
 
 const tryCode = (pc, code) => lanCompanion(pc.address).pair({ code, deviceName: "Tablet" });
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");

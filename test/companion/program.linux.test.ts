@@ -6,8 +6,9 @@ import { createInterface } from "node:readline";
 import { execa } from "execa";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { bundleCompanion } from "../../companion/bundle";
+import { expectRefusal } from "../support/app/companion";
 import { atCompanion } from "../support/companion";
-import { expectRefusal, soon } from "../support/companionApp";
+import { eventually } from "../support/waiting";
 
 const running = [];
 let home, env, program, pc, client;
@@ -78,10 +79,10 @@ afterAll(async () => {
 });
 
 test("the built program opens its page at the first start, and then a link exactly as given", async () => {
-  await soon(openedLinks).toEqual([`http://localhost:${pc.address.port}/`]);
+  await eventually(openedLinks).toEqual([`http://localhost:${pc.address.port}/`]);
   const link = "https://example.com/it's;$(echo)?a=1&b=$HOME";
   await client.openLink(link);
-  await soon(openedLinks).toContain(link);
+  await eventually(openedLinks).toContain(link);
 });
 
 test("it reads and controls a real MPRIS player, and stays with it beside a paused one", async () => {
@@ -94,9 +95,9 @@ test("it reads and controls a real MPRIS player, and stays with it beside a paus
     ),
   );
   runPlayer("--pause", podcast);
-  await soon(track).toMatchObject({ title: "A podcast", isPlaying: false });
+  await eventually(track).toMatchObject({ title: "A podcast", isPlaying: false });
   runPlayer(first, second);
-  await soon(client.status).toMatchObject({
+  await eventually(client.status).toMatchObject({
     track: { title: "Lanterns «at» Dusk 🌙", artist: "The Quiet Harbour", isPlaying: true },
     progress: { durationMs: 200_000 },
   });
@@ -108,13 +109,13 @@ test("it reads and controls a real MPRIS player, and stays with it beside a paus
     ["previous", "Lanterns «at» Dusk 🌙", true],
   ]) {
     await client.controlMusic(action);
-    await soon(track).toMatchObject({ title, isPlaying });
+    await eventually(track).toMatchObject({ title, isPlaying });
   }
 });
 
 test("a file reaches the speakers and ends by itself", async () => {
   await client.playSound(await record("-it's $(a) beep; #1.wav", 0.5));
-  await soon(client.status).toMatchObject({ soundsPlaying: 0 });
+  await eventually(client.status).toMatchObject({ soundsPlaying: 0 });
   expect((await readFile(env.SDL_DISKAUDIOFILE)).some((byte) => byte !== 0)).toBe(true);
 });
 
@@ -128,7 +129,7 @@ test("sounds overlap, and stopping ends every player", async () => {
   await Promise.all([client.playSound(long), client.playSound(long)]);
   expect((await players()).match(/\d+/g)).toHaveLength(2);
   await client.stopSounds();
-  await soon(players).toBe("");
+  await eventually(players).toBe("");
 });
 
 test("a playlist named like a sound is not played", async () => {

@@ -3,7 +3,7 @@ import { dirname, join, posix, sep, win32 } from "node:path";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { permittedPath } from "../../companion/src/sounds/paths";
-import { expectRefusal, startPc } from "../support/companionApp";
+import { expectRefusal, startPc } from "../support/app/companion";
 
 const titles = (entries) => entries.map(({ title }) => title);
 

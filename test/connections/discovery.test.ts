@@ -1,9 +1,10 @@
 import { once } from "node:events";
-import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { WebSocketServer } from "ws";
 import { suggestMove, withPcNames } from "../../src/features/connections/discovery";
 import { obsSearch } from "../../src/features/connections/obsSearch";
 import { createSweeper } from "../../src/shared/lan/sweeper";
+import { eventually } from "../support/waiting";
 import { startPc } from "./rig";
 
 async function discover(ports, nameOf) {
@@ -27,7 +28,7 @@ test("only what says OBS's Hello is listed, and nobody is signed in to", async (
     ]),
   );
   expect([open.logins, locked.logins]).toEqual([[], []]);
-  await vi.waitFor(() => expect(open.clients() + locked.clients()).toBe(0), 10_000);
+  await eventually(() => open.clients() + locked.clients()).toBe(0);
 });
 
 test("a companion that keeps silent does not keep OBS off the list", async () => {

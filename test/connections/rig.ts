@@ -4,7 +4,7 @@ import { createConnections } from "../../src/features/connections/connections";
 import { obsSearch } from "../../src/features/connections/obsSearch";
 import { createObsLink, dialObs } from "../../src/features/obs";
 import { until } from "../../src/shared/waiting";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 import { startFakeObs } from "../support/obs";
 
 vi.stubGlobal("WebSocket", WebSocket);

@@ -1,5 +1,6 @@
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { createMemoryStore } from "../../src/features/demo/memoryStore";
+import { eventually } from "../support/waiting";
 import { launch, startPc } from "./rig";
 
 async function connected(device = {}) {
@@ -80,7 +81,7 @@ test.each(["n#w one", "n%23w%20one"])(
     expect([await app.reaches("stopped"), app.link().failure]).toEqual([true, "authentication"]);
     await app.edit(id, "Studio", { address: pc.address, password: typed });
     expect(await app.reaches("ready")).toBe(true);
-    await vi.waitFor(async () => expect(await app.passwordOf(id)).toBe("n#w one"));
+    await eventually(() => app.passwordOf(id)).toBe("n#w one");
   },
 );
 

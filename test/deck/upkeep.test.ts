@@ -1,11 +1,11 @@
 import { expect, onTestFinished, test } from "vitest";
 import { createStore } from "zustand/vanilla";
 import { startDeckUpkeep } from "../../src/features/deck/upkeep";
-import { openAccountDevice } from "../support/accountDevice";
+import { openAccountDevice } from "../support/app/account";
+import { connectRemote } from "../support/app/remote";
 import { startFakeObs } from "../support/obs";
-import { connectRemote } from "../support/remote";
 import { startMemoryServer } from "../support/server";
-import { eventually } from "../support/show";
+import { eventually } from "../support/waiting";
 
 async function start(version) {
   const [obs, server] = await Promise.all([startFakeObs({ version }), startMemoryServer()]);

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { startDemoObs } from "../../src/features/demo/services/obs";
 import { createObsLink } from "../../src/features/obs";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());

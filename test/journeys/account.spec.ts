@@ -1,9 +1,13 @@
-import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
 import { PHONE } from "../support/browser";
-import { button, expect, field, test as journey } from "../support/journey";
+import { violationsOn, WCAG_AA } from "../support/browser/accessibility";
+import { button, field } from "../support/browser/locators";
 import { startMemoryServer } from "../support/server";
-import { enterMailedCode, signInThroughForm } from "../support/signIn";
-import { addQuickMessage, goBack, rows } from "./settingsSteps";
+import { wrongCode } from "../support/server/people";
+import { test as journey } from "./fixtures/app";
+import { goBack, openTab } from "./steps/navigation";
+import { addQuickMessage, rows } from "./steps/settings";
+import { enterMailedCode, signInThroughForm } from "./steps/signIn";
 
 const ADA = "ada@example.com";
 const DAY_MS = 24 * 3600 * 1000;
@@ -12,11 +16,6 @@ const test = journey.extend({
   server: async ({ keep }, use) => use(keep(await startMemoryServer())),
 });
 test.use({ viewport: PHONE, permissions: ["clipboard-read", "clipboard-write"] });
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
-}
 
 test("a new user makes an account, brings their list along, and deletes it all", async ({ page, server }) => {
   await page.goto(`/?server=${server.url}`);
@@ -30,7 +29,7 @@ test("a new user makes an account, brings their list along, and deletes it all",
   await goBack(page);
 
   await button(page, "Sign in or create an account").tap();
-  await page.getByRole("tab", { name: "Create account" }).tap();
+  await openTab(page, "Create account");
   await field(page, "Email").fill("ada@example");
   await button(page, "Send code").tap();
   await expect(page.getByRole("alert")).toContainText("Enter an email address");
@@ -39,9 +38,9 @@ test("a new user makes an account, brings their list along, and deletes it all",
 
   const code = field(page, "Code");
   await expect(code).toHaveAttribute("autocomplete", "one-time-code");
-  await code.fill(server.codeFor(ADA) === "000000" ? "000001" : "000000");
+  await code.fill(wrongCode(server.codeFor(ADA)));
   await expect(page.getByRole("alert")).toContainText("That code is not right");
-  await expectAccessible(page);
+  expect(await violationsOn(page, { tags: WCAG_AA })).toEqual([]);
   await page.clock.setSystemTime(Date.now() + 60_000);
   await button(page, "Resend code").tap();
   await expect.poll(() => server.mails.length).toBe(2);
@@ -52,7 +51,7 @@ test("a new user makes an account, brings their list along, and deletes it all",
   await button(page, "Account").tap();
   await expect(page.getByText("14 days left in your trial").filter({ visible: true })).toBeVisible();
   await expect(page.getByText("Up to date")).toBeVisible();
-  await expectAccessible(page);
+  expect(await violationsOn(page, { tags: WCAG_AA })).toEqual([]);
   const token = await server.signIn(ADA);
   expect((await server.request("GET", "/settings", { token })).body.records).toMatchObject([
     { fields: { text: { value: "🎉".repeat(500) } } },

@@ -1,11 +1,14 @@
-import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
 import { PHONE } from "../support/browser";
-import { button, expect, field, test as journey } from "../support/journey";
+import { violationsOn } from "../support/browser/accessibility";
+import { button, field } from "../support/browser/locators";
+import { touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { touchDown } from "../support/touch";
 import { STREAMER } from "../support/twitch";
-import { openAsStreamer } from "../support/twitch/chatPage";
 import { startChatServer } from "../support/twitch/chatServer";
+import { test as journey } from "./fixtures/app";
+import { openTab } from "./steps/navigation";
+import { openAsStreamer } from "./steps/streamer";
 
 const test = journey.extend({
   stage: async ({ page, keep }, use) => {
@@ -18,7 +21,7 @@ const test = journey.extend({
 const message = (page, hasText) => page.getByTestId("chat-message").filter({ hasText });
 const isDrawn = (picture) => picture.evaluate(({ naturalWidth }) => naturalWidth > 0);
 
-test("a streamer sets a channel, reads chat, connects Twitch and posts a quick message (check 8)", async ({
+test("a streamer sets a channel, reads chat, connects Twitch and posts a quick message", async ({
   page,
   stage,
 }) => {
@@ -88,7 +91,7 @@ test("on a phone, scrolling up holds chat through a raid, and a dropped socket k
   const { twitch, server } = stage;
   await page.setViewportSize(PHONE);
   await stage.open({ linked: true });
-  await page.getByRole("tab", { name: "Chat" }).tap();
+  await openTab(page, "Chat");
   await expect(button(page, "No quick messages. Add one in Settings")).toBeVisible();
   await expect(page.getByText("No messages yet")).toBeVisible();
   for (let line = 1; line <= 80; line++) twitch.say("pike", `line ${line}.`);
@@ -120,7 +123,7 @@ test("on a phone, scrolling up holds chat through a raid, and a dropped socket k
   await expect(message(page, "back again")).toBeInViewport();
   await expect(message(page, "raid 600.")).toBeInViewport();
 
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await button(page, "Disconnect Twitch").tap();
   await button(page.getByLabel("Disconnect Twitch?"), "Disconnect").tap();
   await expect(button(page, "Connect Twitch")).toBeVisible();
@@ -135,7 +138,7 @@ test("the demo's chat is full, draws its own art offline and takes posts in a lo
   await button(page, "Try demo").tap();
   await page.getByRole("tab", { name: "Chat" }).waitFor();
   await page.context().setOffline(true);
-  await page.getByRole("tab", { name: "Chat" }).tap();
+  await openTab(page, "Chat");
   await expect(page.getByRole("button", { name: /^Latest event/ })).toBeVisible();
   await expect(page.getByTestId("chat-message").nth(5)).toBeAttached();
 
@@ -148,6 +151,5 @@ test("the demo's chat is full, draws its own art offline and takes posts in a lo
   await button(page, "Show quick messages").tap();
   await button(page, "Post GG").tap();
   await expect(message(page, /_demo GG$/)).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).include("[data-testid=chat-panel]").analyze();
-  expect(violations).toEqual([]);
+  expect(await violationsOn(page, { within: "[data-testid=chat-panel]" })).toEqual([]);
 });

@@ -1,14 +1,18 @@
 import { rm } from "node:fs/promises";
 import { dirname } from "node:path";
-import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
 import { lanCompanion } from "../../src/features/companion/client";
 import { PHONE } from "../support/browser";
+import { violationsOn } from "../support/browser/accessibility";
+import { button, field, toggle, topSheet } from "../support/browser/locators";
 import { startCompanion } from "../support/companion";
-import { startCompanionGateway } from "../support/companionGateway";
-import { addSoundByBrowsing, pairThroughForm, topSheet } from "../support/companionScreens";
-import { connectThroughForm } from "../support/connect";
-import { button, expect, field, test, toggle } from "../support/journey";
+import { startCompanionGateway } from "../support/companion/gateway";
 import { startFakeObs } from "../support/obs";
+import { wrongCode } from "../support/server/people";
+import { test } from "./fixtures/app";
+import { addSoundByBrowsing, pairThroughForm } from "./steps/companion";
+import { connectThroughForm } from "./steps/connect";
+import { goBack, openTab } from "./steps/navigation";
 
 test("pairs with the real companion, controls its music, plays a sound and outlasts its quitting", async ({
   page,
@@ -58,7 +62,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   const pc = keep(await startCompanion());
   const gateway = keep(await startCompanionGateway(pc));
   await connectThroughForm(page, keep(await startFakeObs()), { companion: String(gateway.port) });
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
 
   await button(page, "Pair a PC").click();
   await field(page, "PC address").fill("127.0.0.300");
@@ -67,7 +71,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   await field(page, "PC address").fill(" HTTP://127.0.0.1/ ");
   await button(page, "Continue").click();
   const code = await pc.shownCode();
-  await field(page, "Pairing code").fill(code === "000000" ? "000001" : "000000");
+  await field(page, "Pairing code").fill(wrongCode(code));
   await button(page, "Pair").click();
   await expect(page.getByText("That is not the code that the PC shows.")).toBeVisible();
   await field(page, "Pairing code").fill(code);
@@ -85,8 +89,8 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
     if (isFavourite) await toggle(page, "Favourite").click();
     await button(page, "Save").click();
   }
-  await page.getByLabel(/back$/i).last().click();
-  await page.getByRole("tab", { name: "Studio" }).click();
+  await goBack(page);
+  await openTab(page, "Studio");
   await button(page.getByTestId("links-card"), "Open Bracket on the PC").click();
   await expect.poll(() => pc.desktop.opened).toEqual(["https://example.com/Bracket"]);
 
@@ -100,7 +104,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   await expect(button(page, "Open on the PC")).toBeEnabled();
   await button(topSheet(page), "Close").last().click();
 
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await openTab(page, "Settings");
   await button(page, "Unpair PC").click();
   await button(page, "Unpair").click();
   await expect.poll(pc.page).toContain("No device is paired yet.");
@@ -111,7 +115,7 @@ test("the companion's own page follows a pairing, revokes it and allows a folder
   await page.goto(pc.url);
   for (const colorScheme of ["light", "dark"]) {
     await page.emulateMedia({ colorScheme });
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await violationsOn(page)).toEqual([]);
   }
 
   await field(page, "Add a folder").fill(dirname(await pc.addFile("Stingers", "Swoosh.wav")));

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { LOOPBACK_SUBNET, startSilentSubnet } from "../lan/silentSubnet";
-import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
-import { button, expect, field, test } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button, field } from "../support/browser/locators";
 import { startFakeObs, startRealObs } from "../support/obs";
-import { connectLoseAndRecover, expectConnected, rowOf } from "./connectChecks";
+import { LOOPBACK_SUBNET, startSilentSubnet } from "../support/obs/silentSubnet";
+import { test } from "./fixtures/app";
+import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "./steps/connect";
+import { connectLoseAndRecover, expectConnected, rowOf } from "./steps/reconnect";
 
 test("finds real OBS, connects, outlasts a restart and a freeze, and returns at launch", async ({
   page,

@@ -1,7 +1,10 @@
-import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "../support/connect";
-import { button, expect, field, test } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button, field } from "../support/browser/locators";
 import { startFakeObs } from "../support/obs";
-import { connectLoseAndRecover, expectConnected, rowOf } from "./connectChecks";
+import { test } from "./fixtures/app";
+import { connectThroughForm, openConnect, setDevOptions, submitConnectForm } from "./steps/connect";
+import { openTab } from "./steps/navigation";
+import { connectLoseAndRecover, expectConnected, rowOf } from "./steps/reconnect";
 
 test("finds OBS, connects, outlasts a restart and returns at launch", async ({ page, keep }) => {
   const obs = keep(await startFakeObs({ password: "p#ss 100%" }));
@@ -62,7 +65,7 @@ test("a saved PC survives a kick, a new password and a new address, until it is 
   await obs.quit();
   await page.reload();
   await expect(page.getByRole("heading", { name: "is not answering" })).toBeVisible();
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await page.getByRole("button", { name: /^Edit / }).tap();
   await field(page, "Name").fill("Attic");
   await field(page, "Address").fill(` ${elsewhere.url}/ `);

@@ -1,10 +1,11 @@
-import { connectThroughForm } from "../support/connect";
-import { button, expect, field, test, toggle } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button, field, toggle, topSheet } from "../support/browser/locators";
+import { hold, touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { hold, touchDown } from "../support/touch";
-import { airsThePreviewOnTransition, programOf, switchesWithOneTap } from "./controlRoomSteps";
-
-const topSheet = (page) => page.getByRole("dialog").last();
+import { test } from "./fixtures/app";
+import { connectThroughForm } from "./steps/connect";
+import { airsThePreviewOnTransition, programOf, switchesWithOneTap } from "./steps/controlRoom";
+import { openTab } from "./steps/navigation";
 
 test("a tap switches the scene, a refusal rolls back, and Transition airs the preview", async ({
   page,
@@ -129,7 +130,7 @@ test("studio mode owns up to edits that are not on air, and asks before re-airin
   await expect(page.getByText("Viewers still see it")).toBeVisible();
   await expect(program).toContainText(/ON AIR.*edits that viewers don’t see yet/);
 
-  await page.getByRole("tab", { name: "Program" }).tap();
+  await openTab(page, "Program");
   await expect(toggle(page, "Show Webcam")).toBeChecked();
   await toggle(page, "Show Webcam").tap();
   await expect(topSheet(page)).toContainText("any edits waiting in that scene go out too");

@@ -1,17 +1,18 @@
+import { expect } from "@playwright/test";
 import { PHONE, PHONE_LANDSCAPE } from "../support/browser";
-import { pairThroughForm } from "../support/companionScreens";
-import { connectThroughForm } from "../support/connect";
-import { button, expect, test, toggle } from "../support/journey";
+import { button, toggle } from "../support/browser/locators";
+import { touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { seedRows } from "../support/seed";
-import { touchDown } from "../support/touch";
-import { openAsStreamer } from "../support/twitch/chatPage";
+import { seedRows } from "../support/server/seed";
 import { startChatServer } from "../support/twitch/chatServer";
-import { programOf } from "./controlRoomSteps";
+import { test } from "./fixtures/app";
+import { pairThroughForm } from "./steps/companion";
+import { connectThroughForm } from "./steps/connect";
+import { programOf } from "./steps/controlRoom";
+import { openTab } from "./steps/navigation";
+import { openAsStreamer } from "./steps/streamer";
 
 test.use({ viewport: PHONE });
-
-const openTab = (page, name) => page.getByRole("tab", { name }).tap();
 
 test("the deck switches, mutes, posts and stops only on a hold, upright and sideways", async ({
   page,

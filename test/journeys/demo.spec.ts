@@ -1,5 +1,8 @@
-import { button, expect, test, toggle } from "../support/journey";
-import { pictureIn } from "./controlRoomSteps";
+import { expect } from "@playwright/test";
+import { button, toggle } from "../support/browser/locators";
+import { test } from "./fixtures/app";
+import { pictureIn } from "./steps/controlRoom";
+import { openTab } from "./steps/navigation";
 
 test("the demo opens without set-up, calls nobody and leaves nothing behind", async ({
   page,
@@ -17,7 +20,7 @@ test("the demo opens without set-up, calls nobody and leaves nothing behind", as
   await button(page, "Just Chatting").tap();
   await expect(pictureIn(button(page, "Just Chatting, program"))).toHaveAttribute("src", /^data:image/);
   await toggle(page, "Mute Mic").tap();
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await page.getByRole("radio", { name: "Deutsch" }).tap();
   await button(page, "Demo beenden").tap();
 

@@ -1,9 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
-import { connectThroughForm } from "../support/connect";
+import { expect } from "@playwright/test";
+import { violationsOn, WCAG_AA } from "../support/browser/accessibility";
+import { button, field, toggle } from "../support/browser/locators";
+import { touchDown } from "../support/browser/touch";
 import { startFakeBridge } from "../support/hue";
-import { button, expect, field, test, toggle } from "../support/journey";
 import { startFakeObs } from "../support/obs";
-import { touchDown } from "../support/touch";
+import { test } from "./fixtures/app";
+import { connectThroughForm } from "./steps/connect";
+import { openTab } from "./steps/navigation";
 
 test("pairs a bridge by its button, dims and switches, rides out an outage and unpairs", async ({
   page,
@@ -11,13 +14,12 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
 }) => {
   const bridge = keep(await startFakeBridge());
   const card = page.getByTestId("lights-card");
-  const goTo = (name) => page.getByRole("tab", { name }).tap();
   await connectThroughForm(page, keep(await startFakeObs()), { hue: String(bridge.port) });
   await expect(page.getByTestId("scene-card").first()).toBeVisible();
   await expect(card).toHaveCount(0);
 
   await test.step("pair", async () => {
-    await goTo("Settings");
+    await openTab(page, "Settings");
     await button(page, "Pair a Hue bridge").tap();
     await expect(button(page, "Hue Bridge at 127.0.0.1")).toBeVisible();
     await field(page, "Bridge address").fill("127.0.0.999");
@@ -31,7 +33,7 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
   });
 
   await test.step("dim, star and switch", async () => {
-    await goTo("Control Room");
+    await openTab(page, "Control Room");
     await expect(card).toContainText("2 of 4 on");
     await button(card, "Open lights").tap();
     await expect(toggle(page, "Switch Hallway")).toBeDisabled();
@@ -40,8 +42,7 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
     await finger.slide(480, 0, 24);
     await finger.lift();
     await expect.poll(() => bridge.stateOf("Shelf")).toMatchObject({ on: true, bri: 254 });
-    const audit = new AxeBuilder({ page }).include("[role=dialog]").withTags(["wcag2a", "wcag2aa"]);
-    expect((await audit.analyze()).violations).toEqual([]);
+    expect(await violationsOn(page, { within: "[role=dialog]", tags: WCAG_AA })).toEqual([]);
     await button(page, "Close").tap();
     await expect(card).toContainText("ShelfLights · 100%");
     await toggle(card, "Switch Shelf").tap();
@@ -59,7 +60,7 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
     await expect(card).toContainText("Lights · 50%");
   });
 
-  await goTo("Settings");
+  await openTab(page, "Settings");
   await button(page, "Unpair bridge").tap();
   await button(page, "Unpair").tap();
   await expect(button(page, "Pair a Hue bridge")).toBeVisible();

@@ -1,10 +1,11 @@
+import { expect } from "@playwright/test";
 import { METER_EVENTS } from "../../src/features/obs";
 import { PHONE } from "../support/browser";
-import { expect } from "../support/journey";
+import { touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { touchDown } from "../support/touch";
-import { fader, lookOfMeter, MIC, movesAFaderOnlyByItsThumb, mutesAndDimsTheMeter } from "./mixerSteps";
-import { testConnectedTo } from "./outputsFixture";
+import { testConnectedTo } from "./fixtures/obs";
+import { fader, lookOfMeter, MIC, movesAFaderOnlyByItsThumb, mutesAndDimsTheMeter } from "./steps/mixer";
+import { openTab } from "./steps/navigation";
 
 const test = testConnectedTo(startFakeObs);
 
@@ -36,9 +37,9 @@ test("the mixer mutes, fades, scrolls, hides channels and outlives a lost link",
     await expect(page.getByRole("switch", { name: `Mute ${MIC}` })).toBeDisabled();
     await expect(fader(page, MIC)).toBeDisabled();
     await expect.poll(() => lookOfMeter(page, MIC)).toBe("empty");
-    await page.getByRole("tab", { name: "Settings" }).tap();
+    await openTab(page, "Settings");
     await obs.restart();
-    await page.getByRole("tab", { name: "Control Room" }).tap();
+    await openTab(page, "Control Room");
     await expect.poll(() => lookOfMeter(page, MIC)).toBe("green");
   });
 });
@@ -65,7 +66,7 @@ test("on a phone, meters flow only in view, and a missing microphone is picked b
   await expect(micKey).toContainText("Muted");
   await expect.poll(() => obs.received("SetInputMute")).toEqual([{ inputName: "Webcam", inputMuted: true }]);
 
-  await page.getByRole("tab", { name: "Studio" }).tap();
+  await openTab(page, "Studio");
   await expect(page.getByRole("switch", { name: "Mute Webcam" })).toBeChecked();
   expect(wantsMeters).toBe(false);
   await fader(page, "Desktop Audio").scrollIntoViewIfNeeded();
@@ -74,6 +75,6 @@ test("on a phone, meters flow only in view, and a missing microphone is picked b
   await expect.poll(() => wantsMeters).toBe(false);
   await fader(page, "Desktop Audio").scrollIntoViewIfNeeded();
   await expect.poll(() => wantsMeters).toBe(true);
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await expect.poll(() => wantsMeters).toBe(false);
 });

@@ -1,7 +1,10 @@
-import { connectThroughForm } from "../support/connect";
-import { button, expect, test, toggle } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button, toggle } from "../support/browser/locators";
+import { hold } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { hold } from "../support/touch";
+import { test } from "./fixtures/app";
+import { connectThroughForm } from "./steps/connect";
+import { openTab } from "./steps/navigation";
 
 test("an open sheet or question follows what changes in OBS, or closes", async ({ page, keep }) => {
   const obs = keep(await startFakeObs());
@@ -18,7 +21,7 @@ test("an open sheet or question follows what changes in OBS, or closes", async (
   await obs.call("RemoveScene", { sceneName: "Pause" });
   await expect(sheet).toHaveCount(0);
 
-  await page.getByRole("tab", { name: "Program" }).tap();
+  await openTab(page, "Program");
   await toggle(page, "Show Webcam").tap();
   await expect(sheet).toContainText("This cuts to “Gameplay” again");
   await obs.call("SetCurrentProgramScene", { sceneName: "Just Chatting" });

@@ -1,11 +1,11 @@
 import { startRealObs } from "../support/obs";
-import { movesAFaderOnlyByItsThumb, mutesAndDimsTheMeter } from "./mixerSteps";
-import { testConnectedTo } from "./outputsFixture";
+import { testConnectedTo } from "./fixtures/obs";
+import { movesAFaderOnlyByItsThumb, mutesAndDimsTheMeter } from "./steps/mixer";
 import {
   namesAStalledAndALostService,
   recordsPausesAndSavesAReplay,
   stopsOnlyOnAFullHold,
-} from "./outputsSteps";
+} from "./steps/outputs";
 
 // A stall shows only once the system's socket buffers are full, which takes a thin stream too long.
 const test = testConnectedTo(() => startRealObs({ canvas: { width: 640, height: 360 }, kbps: 20_000 }));

@@ -1,14 +1,14 @@
-import { expect } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button } from "../support/browser/locators";
+import { hold, touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { hold, touchDown } from "../support/touch";
-import { testConnectedTo } from "./outputsFixture";
+import { testConnectedTo } from "./fixtures/obs";
 import {
-  button,
   isActive,
   namesAStalledAndALostService,
   recordsPausesAndSavesAReplay,
   stopsOnlyOnAFullHold,
-} from "./outputsSteps";
+} from "./steps/outputs";
 
 const test = testConnectedTo(startFakeObs);
 const PAST_THE_HOLD_MS = 1800;

@@ -1,10 +1,13 @@
+import { expect } from "@playwright/test";
 import { createLeaderboard } from "../../server/src/rank";
-import { connectThroughForm } from "../support/connect";
-import { button, expect, field, test } from "../support/journey";
+import { button, field } from "../support/browser/locators";
 import { ladderStats, startFakeLeaderboard } from "../support/leaderboard";
 import { startFakeObs } from "../support/obs";
 import { startServer } from "../support/server";
-import { signInThroughForm } from "../support/signIn";
+import { test } from "./fixtures/app";
+import { connectThroughForm } from "./steps/connect";
+import { openTab } from "./steps/navigation";
+import { signInThroughForm } from "./steps/signIn";
 
 test("a pasted profile link brings the rank card, which follows a win and outlasts the server", async ({
   page,
@@ -15,7 +18,7 @@ test("a pasted profile link brings the rank card, which follows a win and outlas
   const card = page.getByTestId("rank-card");
   await signInThroughForm(page, server, "streamer@example.com");
   await connectThroughForm(page, keep(await startFakeObs()));
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await expect(card).toHaveCount(0);
 
   await button(page, "Player ID").tap();
@@ -25,7 +28,7 @@ test("a pasted profile link brings the rank card, which follows a win and outlas
   await expect(page.getByText("mossy_keep", { exact: true })).toBeVisible();
   await button(page, "Save").tap();
   await expect(page.getByText("123 · mossy_keep")).toBeVisible();
-  await page.getByRole("tab", { name: "Control Room" }).tap();
+  await openTab(page, "Control Room");
   await expect(card).toContainText("#2,140 · 1,312 Elo1v1 · 40 W · 31 L");
 
   leaderboard.players[123].stats = [ladderStats({ wins: 41, rating: 1330, rank: 1987 })];

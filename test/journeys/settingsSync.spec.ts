@@ -1,9 +1,12 @@
+import { expect } from "@playwright/test";
 import { PHONE } from "../support/browser";
-import { button, expect, field, test as journey } from "../support/journey";
+import { button, field } from "../support/browser/locators";
+import { touchDown } from "../support/browser/touch";
 import { startServer } from "../support/server";
-import { signInThroughForm } from "../support/signIn";
-import { touchDown } from "../support/touch";
-import { addLink, goBack, rows } from "./settingsSteps";
+import { test as journey } from "./fixtures/app";
+import { goBack, openTab } from "./steps/navigation";
+import { addLink, rows } from "./steps/settings";
+import { signInThroughForm } from "./steps/signIn";
 
 const test = journey.extend({
   server: async ({ keep }, use) => use(keep(await startServer())),
@@ -66,7 +69,7 @@ test("in the demo, sounds are picked or pasted, typing is not lost, and the deck
 }) => {
   await page.goto("/");
   await button(page, "Try demo").tap();
-  await page.getByRole("tab", { name: "Settings" }).tap();
+  await openTab(page, "Settings");
   await expect(button(page, "Account")).toContainText("11 days left");
 
   await button(page, "Sounds").tap();

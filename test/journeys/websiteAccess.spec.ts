@@ -1,8 +1,9 @@
-import AxeBuilder from "@axe-core/playwright";
-import { button, expect, field } from "../support/journey";
-import { enterMailedCode } from "../support/signIn";
-import { choice, openTab, previewTiles } from "../support/website";
-import { test } from "./websiteSteps";
+import { expect } from "@playwright/test";
+import { violationsOn } from "../support/browser/accessibility";
+import { button, choice, field } from "../support/browser/locators";
+import { test } from "./fixtures/website";
+import { enterMailedCode } from "./steps/signIn";
+import { followLink, previewTiles } from "./steps/website";
 
 const PUBLIC_PAGES = ["/", "/privacy", "/nowhere", "/sign-up"];
 const EDITOR_PAGES = ["/deck", "/sounds", "/links", "/messages", "/account"];
@@ -11,10 +12,7 @@ async function expectNoViolations(page) {
   await page.locator("h1").waitFor();
   for (const colorScheme of ["light", "dark"]) {
     await page.emulateMedia({ colorScheme });
-    // The site has no frames, which is all that the slower default mode is for.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    const found = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(found, `${page.url()} in ${colorScheme}`).toEqual([]);
+    expect.soft(await violationsOn(page), `${page.url()} in ${colorScheme}`).toEqual([]);
   }
 }
 
@@ -28,7 +26,7 @@ test("every page passes axe in light and dark, and fits a small phone in German"
     await page.goto(server.url + path);
     await expectNoViolations(page);
   }
-  await openTab(page, "Sign in");
+  await followLink(page, "Sign in");
   await field(page, "Email").fill(device.email);
   await button(page, "Send code").click();
   await field(page, "Code").waitFor();
@@ -38,7 +36,7 @@ test("every page passes axe in light and dark, and fits a small phone in German"
   await previewTiles(page).first().click();
   await expectNoViolations(page);
   for (const tab of ["Account", "Sounds", "Messages", "Links"]) {
-    await openTab(page, tab);
+    await followLink(page, tab);
     await expectNoViolations(page);
   }
   await button(page, "Add link").click();

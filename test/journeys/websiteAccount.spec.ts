@@ -1,8 +1,10 @@
-import { button, expect, field } from "../support/journey";
+import { expect } from "@playwright/test";
+import { button, choice, field } from "../support/browser/locators";
+import { middleOf } from "../support/browser/touch";
 import { change, general, newLink, newTile } from "../support/server/edits";
 import { signedIn, wrongCode } from "../support/server/people";
-import { choice, openTab, saveStatus, signInOnWebsite } from "../support/website";
-import { middleOf, test } from "./websiteSteps";
+import { test } from "./fixtures/website";
+import { followLink, saveStatus, signInOnWebsite } from "./steps/website";
 
 const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
 
@@ -24,7 +26,7 @@ test("the lists take what people paste, follow a device at once, and lose no typ
   await submit(page, "File on the PC", ' "C:\\Users\\Ada\\Tada.wav" ');
   await expect(rows).toContainText(["Air horn", "Applause", "Tada"]);
 
-  await openTab(page, "Messages");
+  await followLink(page, "Messages");
   await button(page, "Add quick message").click();
   await submit(page, "Message", "x".repeat(501));
   await expect(page.getByRole("alert")).toHaveText("That is 501 characters. Shorten it to 500.");
@@ -33,10 +35,10 @@ test("the lists take what people paste, follow a device at once, and lose no typ
   await button(page, "Keep editing").click();
   await expect(field(page, "Message")).toHaveValue("x".repeat(501));
   await submit(page, "Message", "<b>Hi</b> {{name}}");
-  await openTab(page, "Messages");
+  await followLink(page, "Messages");
   await expect(button(page, "Edit <b>Hi</b> {{name}}")).toHaveText("<b>Hi</b> {{name}}");
 
-  await openTab(page, "Links");
+  await followLink(page, "Links");
   await button(page, "Edit Ladder").click();
   await submit(page, "Web address", "javascript:alert(1)");
   await expect(page.getByRole("alert")).toHaveText("Only http and https addresses can be opened.");
@@ -52,13 +54,13 @@ test("the lists take what people paste, follow a device at once, and lose no typ
   await button(page.getByRole("banner"), "Undo").click();
   await expect(rows).toContainText(["Ranks", "Bracket"]);
 
-  await openTab(page, "Account");
+  await followLink(page, "Account");
   await page.getByRole("button", { name: "Twitch channel" }).click();
   await submit(page, "Channel name or link", "https://www.twitch.tv/Ada_Plays");
   await page.getByRole("button", { name: "Age of Empires IV player" }).click();
   await submit(page, "Player ID or profile link", "aoe4world.com/players/1234567-Ada");
 
-  await openTab(page, "Links");
+  await followLink(page, "Links");
   const below = await middleOf(button(page, "Reorder Bracket"));
   await button(page, "Reorder Ranks").hover();
   await page.mouse.down();
@@ -93,7 +95,7 @@ test("a visitor signs up, finds the editors read-only after the trial, and delet
   await field(page, "Code").fill(`Your code is ${server.codeFor(email)}.`);
   await expect(page.getByText("No tiles yet")).toBeVisible();
   expect(await context.cookies()).toMatchObject([{ httpOnly: true, sameSite: "Strict" }]);
-  await openTab(page, "Account");
+  await followLink(page, "Account");
   await expect(page.getByText("14 days left in your trial")).toBeVisible();
 
   const device = await signedIn(server, email);
@@ -103,7 +105,7 @@ test("a visitor signs up, finds the editors read-only after the trial, and delet
   await expect(page.getByRole("alert")).toContainText("Your trial has ended, so your settings are read-only");
   for (const name of ["Add link", "Edit Ladder", "Reorder Ladder", "Delete Ladder"])
     await expect(button(page, name)).toBeDisabled();
-  await openTab(page, "Deck");
+  await followLink(page, "Deck");
   await expect(choice(page, "4")).toBeChecked();
   for (const control of [choice(page, "5"), button(page, "Ladder, Link"), button(page, "Add Ladder")])
     await expect(control).toBeDisabled();
@@ -112,7 +114,7 @@ test("a visitor signs up, finds the editors read-only after the trial, and delet
   await server.setPlan(email, "trial");
   await expect(saveStatus(page)).toHaveText("Read-only");
 
-  await openTab(page, "Account");
+  await followLink(page, "Account");
   await button(page, "Delete account").click();
   await button(page, "Delete for good").click();
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();

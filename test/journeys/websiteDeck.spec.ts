@@ -1,11 +1,12 @@
+import { expect } from "@playwright/test";
 import { PHONE, PHONE_LANDSCAPE } from "../support/browser";
-import { connectThroughForm } from "../support/connect";
-import { button, expect, field } from "../support/journey";
+import { button, choice, field } from "../support/browser/locators";
+import { middleOf, touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
-import { enterMailedCode, signInThroughForm } from "../support/signIn";
-import { touchDown } from "../support/touch";
-import { choice, previewTiles, saveStatus, signInOnWebsite } from "../support/website";
-import { middleOf, test } from "./websiteSteps";
+import { test } from "./fixtures/website";
+import { connectThroughForm } from "./steps/connect";
+import { enterMailedCode, signInThroughForm } from "./steps/signIn";
+import { previewTiles, saveStatus, signInOnWebsite } from "./steps/website";
 
 const tile = (page, name) => previewTiles(page).filter({ hasText: name });
 

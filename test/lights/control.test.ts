@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { lightingOf } from "../../src/features/lights/hue/answers";
 import { applyChange, sectionsOf, targetsOf } from "../../src/features/lights/lighting";
-import { hueError, hueHome, setGroup, setLight } from "../support/hueHome";
+import { hueError, hueHome, setGroup, setLight } from "../support/hue/home";
 import { pairedLights } from "./setup";
 
 const inside200 = (...results) => ({ status: 200, text: JSON.stringify(results) });

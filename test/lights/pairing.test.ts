@@ -2,6 +2,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { BridgeError } from "../../src/features/lights/bridges";
 import { hueBridges } from "../../src/features/lights/hue/hueBridges";
 import { PAIRING_MS, waitForKey } from "../../src/features/lights/pairing";
+import { waitUntil } from "../support/waiting";
 import { bridgeForTest, NO_COMPANION, pairedLights, patiently, startLights } from "./setup";
 
 const SECRET = "lights.key.ecb5fafffe0a1b2c";
@@ -10,7 +11,7 @@ test("pairs once the button is pressed, and keeps the key in the secure store al
   const bridge = await bridgeForTest();
   const { core, lights, state } = await startLights();
   const pairing = lights.pair(await lights.identify(bridge), patiently);
-  await vi.waitUntil(() => bridge.requests.some(({ method }) => method === "POST"), 20_000);
+  await waitUntil(() => bridge.requests.some(({ method }) => method === "POST"));
   expect(state().bridge).toBeNull();
 
   bridge.isButtonPressed = true;
@@ -40,7 +41,7 @@ test("gives up when the countdown ends, and stops asking when the user leaves", 
 
 test("a restart shows the last lights before any call, and controls them", async () => {
   const { core, bridge } = await pairedLights();
-  await vi.waitUntil(async () => (await core.storage.get("lights")).includes("Shelf"));
+  await waitUntil(async () => (await core.storage.get("lights")).includes("Shelf"));
   bridge.requests.length = 0;
   const { lights, named } = await startLights({ device: { storage: core.storage, secrets: core.secrets } });
   expect(bridge.requests).toEqual([]);

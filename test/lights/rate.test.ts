@@ -4,7 +4,7 @@ import { BridgeError } from "../../src/features/lights/bridges";
 import { lightingOf } from "../../src/features/lights/hue/answers";
 import { applyChange } from "../../src/features/lights/lighting";
 import { sleep } from "../../src/shared/waiting";
-import { hueHome } from "../support/hueHome";
+import { hueHome } from "../support/hue/home";
 import { patiently, startLights } from "./setup";
 
 beforeEach(() => void vi.useFakeTimers());

@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from "vitest";
 import { SIGNIFY_ROOTS } from "../../companion/src/hue";
 import { createLights, lightServices } from "../../src/features/lights/services";
-import { startCompanionApp, startPc } from "../support/companionApp";
-import { issueCertificates } from "../support/hueCertificates";
+import { startCompanionApp, startPc } from "../support/app/companion";
+import { issueCertificates } from "../support/hue/certificates";
 import { bridgeForTest, patiently } from "./setup";
 
 const OURS = "ecb5fafffe0a1b2c";

@@ -1,7 +1,7 @@
 import { onTestFinished } from "vitest";
 import { hueBridges } from "../../src/features/lights/hue/hueBridges";
 import { openLights } from "../../src/features/lights/lights";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 import { startFakeBridge } from "../support/hue";
 
 export const NO_COMPANION = { isPaired: () => false };

@@ -1,6 +1,6 @@
 import { vi } from "vitest";
 import { ConnectError, createObsLink, LinkInterrupted, ObsRefusal } from "../../src/features/obs";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 
 export const STUDIO = { id: "studio", url: "ws://studio", password: "" };
 export const LAPTOP = { id: "laptop", url: "ws://laptop", password: "" };

@@ -1,7 +1,8 @@
 import { expect, onTestFinished, test } from "vitest";
 import { dialObs } from "../../src/features/obs";
 import { startFakeObs } from "../support/obs";
-import { connect, eventually } from "./protocol/client";
+import { waitFor } from "../support/waiting";
+import { connect } from "./protocol/client";
 
 // Other tests prove that the app survives these faults, which proves nothing unless the faults occur.
 
@@ -74,5 +75,5 @@ test("a drop, a kick, a new password and a slow start each look as they do on re
     reason: "authentication",
   });
   expect(await (await connect(obs)).refusal("GetVersion")).toBe(207);
-  await eventually(() => expect(obs.clients()).toBe(1));
+  await waitFor(() => expect(obs.clients()).toBe(1));
 });

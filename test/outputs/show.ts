@@ -5,7 +5,7 @@ import { createHealth } from "../../src/features/health/health";
 import { createMixer } from "../../src/features/mixer/mixer";
 import { createObsLink } from "../../src/features/obs";
 import { createOutputs } from "../../src/features/outputs/outputs";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 import { TEST_CANVAS, testCollections } from "../support/obs/collections";
 import { createEditing } from "../support/obs/fake/editing";
 import { createFaults } from "../support/obs/fake/faults";

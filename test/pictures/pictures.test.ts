@@ -2,9 +2,9 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { openSession } from "../../src/features/demo/studio/session";
 import { createStudio } from "../../src/features/demo/studio/studio";
 import { sleep } from "../../src/shared/waiting";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
+import { connectRemote } from "../support/app/remote";
 import { TEST_CANVAS, testCollections } from "../support/obs/collections";
-import { connectRemote } from "../support/remote";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

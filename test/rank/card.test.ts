@@ -6,7 +6,7 @@ import { createRank } from "../../src/features/rank/rank";
 import { rankViewOf } from "../../src/features/rank/view";
 import { describeRank } from "../../src/features/rank/words";
 import { createTranslator } from "../../src/i18n/translator";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
 
 const { t } = createTranslator("en");
 const formats = { number: (value) => value.toLocaleString("en"), stamp: (at) => at.slice(11, 16) };

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { columnsFor, hiddenNames, searchNames } from "../../src/features/scenes/sceneList";
-import { eventually, startShow } from "../support/show";
+import { startShow } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 const NAMES = ["Café ☕ 休憩", "Große Pause", "Q&A (guests)", "Just Chatting"];
 const hiddenIn = ({ stage, scenes }) => [...hiddenNames(stage().scenes, scenes.hidden.getState())];

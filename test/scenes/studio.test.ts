@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
+import { startShow, startWithGameplayAired } from "../support/app/show";
 import { startFakeObs } from "../support/obs";
-import { eventually, startShow, startWithGameplayAired } from "../support/show";
+import { eventually } from "../support/waiting";
 import { studioSuite } from "./studioSuite";
 
 studioSuite(startFakeObs, (obs) => ({

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { eventually, startShow } from "../support/show";
+import { startShow } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 /** What must hold on any OBS. `seen` tells what viewers get: Gameplay's lower third, and the corner camera. */
 export function studioSuite(startObs, seen) {

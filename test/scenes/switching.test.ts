@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { eventually, startShow } from "../support/show";
+import { startShow } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 const names = (stage) => stage().scenes.map(({ name }) => name);
 

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { eventually, startShow, startWithGameplayAired } from "../support/show";
+import { startShow, startWithGameplayAired } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 const SLOW_MS = 100;
 

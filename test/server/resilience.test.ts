@@ -8,6 +8,7 @@ import { openSocket, startServer } from "../support/server";
 import { administer } from "../support/server/database";
 import { deletion, newLink, settingsIn, times } from "../support/server/edits";
 import { newAddress, signedIn } from "../support/server/people";
+import { eventually } from "../support/waiting";
 
 let server, twin;
 beforeAll(async () => {
@@ -17,9 +18,7 @@ beforeAll(async () => {
 afterAll(() => server?.stop());
 
 const healthBecomes = (instance, status) =>
-  expect
-    .poll(async () => (await instance.request("GET", "/health")).status, { timeout: 20_000 })
-    .toBe(status);
+  eventually(async () => (await instance.request("GET", "/health")).status).toBe(status);
 
 it("carries a change and a sign-out to sockets on another server", async () => {
   const user = await signedIn(server);

@@ -6,6 +6,7 @@ import { sampleRankSource } from "../../dev/server/rank";
 import { DAY_MS, HOUR_MS } from "../../server/src/time";
 import { openSocket, startServer } from "../support/server";
 import { signedIn } from "../support/server/people";
+import { eventually } from "../support/waiting";
 
 let server, hourlyChores;
 beforeAll(async () => {
@@ -50,9 +51,9 @@ it("clears what has expired every hour, and keeps the rest", async () => {
   for (const chore of hourlyChores) chore();
   const everyCombination = `select sessions.account_id as session, twitch_attempts.account_id as attempt,
     email as code, player_id as rank from sessions, twitch_attempts, sign_in_codes, ranks`;
-  await expect
-    .poll(() => server.query(everyCombination), { timeout: 20_000 })
-    .toEqual([{ session: recent.id, attempt: recent.id, code: recent.email, rank: "2" }]);
+  await eventually(() => server.query(everyCombination)).toEqual([
+    { session: recent.id, attempt: recent.id, code: recent.email, rank: "2" },
+  ]);
   expect(await old.socket.closed).toBe(CLOSE_CODES.signedOut);
   await isServed(recent.socket);
 });

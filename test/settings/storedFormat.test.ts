@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { createMemoryStore } from "../../src/features/demo/memoryStore";
-import { openAccountDevice } from "../support/accountDevice";
+import { openAccountDevice } from "../support/app/account";
 
 // As devices have them on disk. A later release adds its own beside these, and still opens these.
 const VERSION_1 = {

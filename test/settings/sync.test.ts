@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { openAccountDevice } from "../support/accountDevice";
+import { openAccountDevice } from "../support/app/account";
 import { startMemoryServer } from "../support/server";
+import { eventually } from "../support/waiting";
 
 const ADA = "ada@example.com";
 const DAY_MS = 24 * 3600 * 1000;
@@ -9,7 +10,6 @@ let server;
 beforeEach(async () => void (server = await startMemoryServer()));
 afterEach(() => server.stop());
 
-const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 10 });
 const texts = ({ settings }) => settings.store.getState().quickMessages.map(({ text }) => text);
 const syncOf = ({ settings }) => settings.state.getState();
 const say = ({ settings }, text) => settings.edit.add("quickMessages", { text });

@@ -2,7 +2,8 @@ import { expect, test } from "vitest";
 import { z } from "zod";
 import { createMemoryStore } from "../../src/features/demo/memoryStore";
 import { openRecord } from "../../src/shared/storedRecord";
-import { createTestCore } from "../support/core";
+import { createTestCore } from "../support/app/core";
+import { eventually } from "../support/waiting";
 
 const format = { key: "counter", version: 1, schema: z.object({ count: z.number() }), initial: { count: 0 } };
 
@@ -10,7 +11,7 @@ test("the last of many quick changes is there after a restart", async () => {
   const core = createTestCore();
   const record = await openRecord(core, format);
   for (let count = 1; count <= 50; count++) record.setState({ count });
-  await expect.poll(async () => (await openRecord(core, format)).getState()).toEqual({ count: 50 });
+  await eventually(async () => (await openRecord(core, format)).getState()).toEqual({ count: 50 });
 });
 
 test.each(["{broken", '{"version":2,"value":{"count":7}}', '{"version":1,"value":{"count":"7"}}'])(
@@ -31,6 +32,6 @@ test("a failed save is shown, and the change stays in use", async () => {
   });
   const record = await openRecord(core, format);
   record.setState({ count: 1 });
-  await expect.poll(core.toastTexts).toEqual([expect.stringContaining("could not be saved")]);
+  await eventually(core.toastTexts).toEqual([expect.stringContaining("could not be saved")]);
   expect(record.getState().count).toBe(1);
 });

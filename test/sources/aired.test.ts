@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { eventually, startShow, startWithGameplayAired } from "../support/show";
+import { startShow, startWithGameplayAired } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 test("with OBS's Duplicate Scene off, a source shown under Program reads as shown", async () => {
   const { obs, sources, row } = await startWithGameplayAired();

@@ -1,10 +1,10 @@
 import { openSession } from "../../src/features/demo/studio/session";
 import { createStudio } from "../../src/features/demo/studio/studio";
-import { createMemoryCore } from "../support/core";
+import { createMemoryCore } from "../support/app/core";
+import { connectRemote } from "../support/app/remote";
 import { TEST_CANVAS, testCollections } from "../support/obs/collections";
 import { createEditing } from "../support/obs/fake/editing";
 import { VERSIONS } from "../support/obs/fake/versions";
-import { connectRemote } from "../support/remote";
 
 /** These keep their place: without a UUID, a late removal cannot be told from that of a new namesake. */
 const isRemovalByName = (type, event) =>

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { eventually, startShow } from "../support/show";
+import { startShow } from "../support/app/show";
+import { eventually } from "../support/waiting";
 
 const HIDE = { isShown: false, side: "program" };
 const SHOW = { isShown: true, side: "program" };

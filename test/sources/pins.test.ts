@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from "vitest";
+import { startShow } from "../support/app/show";
 import { startFakeObs } from "../support/obs";
-import { eventually, startShow } from "../support/show";
+import { eventually } from "../support/waiting";
 
 const renameCameraAndScene = async (obs, [inputName, newInputName], [sceneName, newSceneName]) => {
   await obs.call("SetInputName", { inputName, newInputName });

@@ -1,10 +1,10 @@
-import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { startServer } from "../support/server";
 import { signedIn } from "../support/server/people";
+import { waitFor } from "../support/waiting";
 import { openBrowser } from "./browser";
 
 const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
-const soon = (check) => vi.waitFor(check, { timeout: 15_000, interval: 20 });
 
 let server;
 beforeAll(async () => void (server = await startServer()));
@@ -16,7 +16,7 @@ async function signedInTab() {
   const browser = openBrowser(server);
   const tab = browser.openTab();
   await tab.signIn(user.email);
-  await soon(() => expect(tab.syncState()).toMatchObject({ phase: "synced", isLoaded: true }));
+  await waitFor(() => expect(tab.syncState()).toMatchObject({ phase: "synced", isLoaded: true }));
   const savedMessages = async () => (await user.settings()).quickMessages.map(({ text }) => text).sort();
   return { user, browser, tab, savedMessages };
 }
@@ -24,34 +24,34 @@ async function signedInTab() {
 test("edits that two closed tabs could not send are sent by the next one, and then leave the browser", async () => {
   const { browser, tab, savedMessages } = await signedInTab();
   const second = browser.openTab();
-  await soon(() => expect(second.syncState().isLoaded).toBe(true));
+  await waitFor(() => expect(second.syncState().isLoaded).toBe(true));
   browser.isOffline = true;
   await tab.addMessage("First");
   await second.addMessage("Second");
-  await soon(() => expect(tab.syncState()).toMatchObject({ phase: "offline", unsent: 1 }));
+  await waitFor(() => expect(tab.syncState()).toMatchObject({ phase: "offline", unsent: 1 }));
   tab.session.close();
   second.session.close();
 
   browser.isOffline = false;
   const next = browser.openTab();
-  await soon(() => expect(next.session.hasWaitingEdits()).toBe(false));
+  await waitFor(() => expect(next.session.hasWaitingEdits()).toBe(false));
   expect(await savedMessages()).toEqual(["First", "Second"]);
 });
 
 test("edits wait through the end of a sign-in, reach no other account, and are sent on return", async () => {
   const { user, browser, tab, savedMessages } = await signedInTab();
   await browser.endSignInOnServer();
-  await soon(() => expect(tab.state().status).toBe("lapsed"));
+  await waitFor(() => expect(tab.state().status).toBe("lapsed"));
   await tab.addMessage("Mine");
 
   const other = await signedIn(server);
   await tab.signIn(other.email);
-  await soon(() => expect(tab.syncState()).toMatchObject({ phase: "synced", unsent: 0 }));
+  await waitFor(() => expect(tab.syncState()).toMatchObject({ phase: "synced", unsent: 0 }));
   expect((await other.settings()).quickMessages).toEqual([]);
   await tab.session.signOut();
 
   await tab.signIn(user.email);
-  await soon(async () => expect(await savedMessages()).toEqual(["Mine"]));
+  await waitFor(async () => expect(await savedMessages()).toEqual(["Mine"]));
 });
 
 test.each([
@@ -64,7 +64,7 @@ test.each([
   await browser.openTab().signIn(other.email);
 
   await act(tab);
-  await soon(() =>
+  await waitFor(() =>
     expect([tab.state().profile.email, tab.syncState().phase]).toEqual([other.email, "synced"]),
   );
   expect((await other.settings()).quickMessages).toEqual([]);
@@ -74,14 +74,14 @@ test("an edit that meets the end of the trial can be discarded, or waits until t
   const { user, tab, savedMessages } = await signedInTab();
   server.clock.advance(FIFTEEN_DAYS);
   await tab.addMessage("Discarded");
-  await soon(() => expect([tab.state().profile.plan, tab.session.unsent()]).toEqual(["expired", 1]));
+  await waitFor(() => expect([tab.state().profile.plan, tab.session.unsent()]).toEqual(["expired", 1]));
   tab.session.discardUnsent();
-  await soon(() => expect(tab.syncState()).toMatchObject({ isLoaded: true, unsent: 0 }));
+  await waitFor(() => expect(tab.syncState()).toMatchObject({ isLoaded: true, unsent: 0 }));
 
   await tab.addMessage("Kept");
-  await soon(() => expect(tab.syncState().phase).toBe("readOnly"));
+  await waitFor(() => expect(tab.syncState().phase).toBe("readOnly"));
   await server.setPlan(user.email, "active");
-  await soon(async () => expect(await savedMessages()).toEqual(["Kept"]));
+  await waitFor(async () => expect(await savedMessages()).toEqual(["Kept"]));
 });
 
 test("a full storage is reported, the edit is still sent, and a later release's record is left alone", async () => {
@@ -89,21 +89,21 @@ test("a full storage is reported, the edit is still sent, and a later release's 
   const laterKey = `scenelamp.unsent.${(await user.me()).id}.later`;
   browser.storage.setItem(laterKey, '{"version":2}');
   const tab = browser.openTab();
-  await soon(() => expect(tab.syncState().isLoaded).toBe(true));
+  await waitFor(() => expect(tab.syncState().isLoaded).toBe(true));
 
   Object.assign(browser, { isOffline: true, isStorageFull: true });
   await tab.addMessage("Squeezed");
   expect(tab.state().workspace.outbox.state.getState().isStorageFull).toBe(true);
   browser.isOffline = false;
   tab.session.wake();
-  await soon(async () => expect(await savedMessages()).toEqual(["Squeezed"]));
+  await waitFor(async () => expect(await savedMessages()).toEqual(["Squeezed"]));
   expect(browser.storage.getItem(laterKey)).toBe('{"version":2}');
 });
 
 test("signing out is not claimed while offline, and otherwise leaves nothing in any tab", async () => {
   const { browser, tab } = await signedInTab();
   const second = browser.openTab();
-  await soon(() => expect(second.state().status).toBe("signedIn"));
+  await waitFor(() => expect(second.state().status).toBe("signedIn"));
   browser.isOffline = true;
   await expect(tab.session.signOut()).rejects.toThrow();
   expect(tab.state().status).toBe("signedIn");

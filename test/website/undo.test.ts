@@ -13,8 +13,8 @@ import { expect, test } from "vitest";
 import { deckActions } from "../../website/src/deck/actions";
 import { offersOf, shownTiles } from "../../website/src/deck/tiles";
 import { createHistory } from "../../website/src/editing/history";
-import { change, deletion, general, times } from "../support/server/edits";
-import { MATERIAL, newMessage } from "../support/websiteMaterial";
+import { change, deletion, general, newMessage, times } from "../support/server/edits";
+import { MATERIAL } from "../support/server/material";
 
 const silentSocket = { on: () => () => {}, store: { subscribe: () => () => {} } };
 

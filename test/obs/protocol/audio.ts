@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { METER_EVENTS, STATE_EVENTS } from "../../../src/features/obs";
-import { connect, connectAt, eventually } from "./client";
+import { waitFor } from "../../support/waiting";
+import { connect, connectAt } from "./client";
 
 const MIC = "Shure SM7B";
 
@@ -46,7 +47,7 @@ export function audioCases(lab) {
 
     client.subscribe(STATE_EVENTS | METER_EVENTS);
     const sound = expect.toSatisfy((level) => level > 0 && level <= 1);
-    await eventually(() => {
+    await waitFor(() => {
       const { inputs } = client.heard("InputVolumeMeters").at(-1);
       expect(Object.fromEntries(inputs.map((input) => [input.inputName, input.inputLevelsMul]))).toEqual({
         "Desktop Audio": Array(2).fill([sound, sound, sound]),

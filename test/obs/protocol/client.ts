@@ -1,7 +1,6 @@
-import { expect, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { dialObs } from "../../../src/features/obs";
-
-export const eventually = (check) => vi.waitFor(check, { timeout: 20_000, interval: 15 });
+import { waitFor } from "../../support/waiting";
 
 const SHORTEST_FADE_MS = 50;
 const WATCHED =
@@ -27,7 +26,7 @@ export async function connect(obs) {
     closed: new Promise(session.onClose),
     forget: () => events.splice(0),
     hears: (type, fields = {}) =>
-      eventually(() => expect(heard(type)).toContainEqual(expect.objectContaining(fields))),
+      waitFor(() => expect(heard(type)).toContainEqual(expect.objectContaining(fields))),
     refusal: (type, data) =>
       session.call(type, data).then(
         () => null,
@@ -38,7 +37,7 @@ export async function connect(obs) {
     /** Gives OBS three of its own frames to do whatever it is going to do. */
     async settle() {
       const before = await framesDrawn();
-      await eventually(async () => expect(await framesDrawn()).toBeGreaterThan(before + 2));
+      await waitFor(async () => expect(await framesDrawn()).toBeGreaterThan(before + 2));
     },
   };
 }
@@ -46,7 +45,7 @@ export async function connect(obs) {
 async function chooseFade(client, transitionDuration) {
   await client.call("SetCurrentSceneTransition", { transitionName: "Fade" });
   await client.call("SetCurrentSceneTransitionDuration", { transitionDuration });
-  await eventually(async () =>
+  await waitFor(async () =>
     expect(await client.call("GetCurrentSceneTransition")).toMatchObject({ transitionDuration }),
   );
 }

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { connect, eventually } from "./client";
+import { waitFor } from "../../support/waiting";
+import { connect } from "./client";
 
 const state = (name, outputActive = false) => ({ outputState: `OBS_WEBSOCKET_OUTPUT_${name}`, outputActive });
 
@@ -20,7 +21,7 @@ export function outputCases(lab) {
     const client = await connect(lab.obs);
     const status = () => client.call("GetStreamStatus");
     const framesFlow = () =>
-      eventually(async () => expect((await status()).outputTotalFrames).toBeGreaterThan(2));
+      waitFor(async () => expect((await status()).outputTotalFrames).toBeGreaterThan(2));
     await client.call("StartStream");
     await client.hears("StreamStateChanged", state("STARTED", true));
     await framesFlow();
@@ -39,7 +40,7 @@ export function outputCases(lab) {
     await client.hears("StreamStateChanged", state("STOPPING"));
     await client.hears("StreamStateChanged", state("STOPPED"));
     expect(client.heard("StreamStateChanged")).not.toContainEqual(state("STARTED", true));
-    await eventually(async () =>
+    await waitFor(async () =>
       expect(await status()).toMatchObject({ outputActive: false, outputTimecode: "00:00:00.000" }),
     );
     expect((await status()).outputBytes).toBeGreaterThan(0);
@@ -50,7 +51,7 @@ export function outputCases(lab) {
     const status = () => client.call("GetRecordStatus");
     await client.call("StartRecord");
     await client.hears("RecordStateChanged", state("STARTED", true));
-    await eventually(async () => expect((await status()).outputDuration).toBeGreaterThan(0));
+    await waitFor(async () => expect((await status()).outputDuration).toBeGreaterThan(0));
     expect(await client.refusal("ResumeRecord")).toBe(503);
     await client.call("PauseRecord");
     await client.hears("RecordStateChanged", state("PAUSED"));

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { connect, connectAt, eventually } from "./client";
+import { waitFor } from "../../support/waiting";
+import { connect, connectAt } from "./client";
 
 const itemsOf = async (client, sceneName) =>
   (await client.call("GetSceneItemList", { sceneName })).sceneItems.map(({ sourceName }) => sourceName);
@@ -89,7 +90,7 @@ export function sourceCases(lab) {
     const picture = async (name) => (await client.call("GetSourceScreenshot", shot(name))).imageData;
     const moving = await picture("Gameplay");
     expect(await picture("Be Right Back")).toBe(await picture("Be Right Back"));
-    await eventually(async () => expect(await picture("Gameplay")).not.toBe(moving));
+    await waitFor(async () => expect(await picture("Gameplay")).not.toBe(moving));
     expect(await picture("Empty")).toMatch(/^data:image\/[\w+]+;base64,/);
     expect(await picture("Lower Third")).toMatch(/^data:image/);
     expect(await client.refusal("GetSourceScreenshot", shot("Music"))).toBe(702);

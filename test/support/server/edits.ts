@@ -22,6 +22,9 @@ export const newLink = (id: string, set = {}, updatedAt = 1) =>
     updatedAt,
   );
 
+export const newMessage = (id: string, text: string, order: number) =>
+  change("quickMessages", id, { text, order });
+
 export const newTile = (id: string, kind: string, refId: string) =>
   change("tiles", id, { kind, refId, size: "1x1", order: 1 });
 
