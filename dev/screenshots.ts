@@ -36,16 +36,15 @@ async function photograph(
   await page.close();
 }
 
-const pins = ["Pin Webcam", "Pin Sponsor"];
 for (const scheme of ["light", "dark"] as const) {
-  await photograph("control-room", TABLET, scheme, [...pins, "Expand Lower Third"]);
+  await photograph("control-room", TABLET, scheme, ["Expand Lower Third"]);
   await photograph("deck", PHONE, scheme);
 }
 await photograph(
   "studio-mode",
   TABLET,
   "light",
-  [...pins, "Just Chatting", "Studio mode", "Gameplay"],
+  ["Just Chatting", "Studio mode", "Gameplay"],
   "docs/pictures",
 );
 

@@ -16,7 +16,8 @@ test("the demo opens without set-up, calls nobody and leaves nothing behind", as
   await page.goto("/");
   await button(page, "Try demo").tap();
   await expect(page.getByText("Demo", { exact: true })).toBeVisible();
-  await button(page, "Pin Webcam").tap();
+  await expect(button(page, "Unpin Webcam")).toBeVisible();
+  await button(page, "Pin Game").tap();
   await button(page, "Just Chatting").tap();
   await expect(pictureIn(button(page, "Just Chatting, program"))).toHaveAttribute("src", /^data:image/);
   await toggle(page, "Mute Mic").tap();
@@ -26,7 +27,7 @@ test("the demo opens without set-up, calls nobody and leaves nothing behind", as
 
   await button(page, "Try demo").tap();
   await expect(button(page, "Gameplay, program")).toBeVisible();
-  await expect(button(page, "Pin Webcam")).toBeVisible();
+  await expect(button(page, "Pin Game")).toBeVisible();
   expect(await context.storageState({ indexedDB: true })).toEqual({ cookies: [], origins: [] });
   expect(outside).toEqual([]);
 });

@@ -2,8 +2,8 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Core } from "../../shared/core";
-import type { Readable } from "../../shared/device";
-import { openRecord } from "../../shared/storedRecord";
+import type { KeyValueStore, Readable } from "../../shared/device";
+import { openRecord, writeRecord } from "../../shared/storedRecord";
 import type { Identity } from "../../shared/identity";
 import type { Home, ScenesState } from "./state";
 
@@ -17,16 +17,30 @@ const NONE: never[] = [];
 const isAt = (home: Home | null) => (list: Home) =>
   list.connectionId === home?.connectionId && list.collection === home.collection;
 
+function recordFormat<Entry>({ key, entry }: CollectionListFormat<Entry>) {
+  const schema = z.object({
+    lists: z.array(z.object({ connectionId: z.string(), collection: z.string(), entries: z.array(entry) })),
+  });
+  return { key, version: 1, schema, initial: { lists: [] } };
+}
+
+/** Gives a device its first list, before the list is opened. */
+export function writeCollectionList<Entry>(
+  storage: KeyValueStore,
+  format: CollectionListFormat<Entry>,
+  home: Home,
+  entries: Entry[],
+) {
+  return writeRecord(storage, recordFormat(format), { lists: [{ ...home, entries }] });
+}
+
 /** A list that the device keeps for each connection and collection. `store` holds the open one's. */
 export async function openCollectionList<Entry>(
   core: Core,
   scenes: Readable<ScenesState>,
-  { key, entry, sceneOf }: CollectionListFormat<Entry>,
+  format: CollectionListFormat<Entry>,
 ) {
-  const schema = z.object({
-    lists: z.array(z.object({ connectionId: z.string(), collection: z.string(), entries: z.array(entry) })),
-  });
-  const record = await openRecord(core, { key, version: 1, schema, initial: { lists: [] } });
+  const record = await openRecord(core, recordFormat(format));
   const store = createStore<Entry[]>(() => NONE);
 
   /** A renamed collection shows only as one name gone and another new, with the same scenes. */
@@ -40,7 +54,7 @@ export async function openCollectionList<Entry>(
         ({ connectionId, collection, entries }) =>
           connectionId === home?.connectionId &&
           !collections.includes(collection) &&
-          entries.some((kept) => isHere(sceneOf(kept))),
+          entries.some((kept) => isHere(format.sceneOf(kept))),
       );
   }
 

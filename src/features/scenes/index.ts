@@ -1,5 +1,6 @@
+export { writeCollectionList } from "./collectionList";
 export { ScenesContext, useSceneNames, useScenes, useScenesState } from "./hooks";
-export { createScenes, type Scenes } from "./scenes";
+export { createScenes, HIDDEN_SCENES, type Scenes } from "./scenes";
 export type { Side } from "./switching";
 export { Monitor } from "./ui/Monitor";
 export { RING_WIDTH, SceneButton } from "./ui/SceneButton";

@@ -4,7 +4,7 @@ import { openRecord } from "../../shared/storedRecord";
 import type { ObsLink } from "../obs";
 import type { Pictures } from "../pictures";
 import { openCollectionList, type CollectionListFormat } from "./collectionList";
-import { identitySchema, matching, renamed } from "../../shared/identity";
+import { identitySchema, matching, renamed, type Identity } from "../../shared/identity";
 import { mirrorScenes } from "./mirror";
 import { readHelperScenes } from "./reads";
 import { createReairing } from "./reairing";
@@ -12,6 +12,12 @@ import { CARD_SIZES } from "./sceneList";
 import { createSetup } from "./setup";
 import { createSwitching } from "./switching";
 import { createTurns } from "./turns";
+
+export const HIDDEN_SCENES: CollectionListFormat<Identity> = {
+  key: "hidden-scenes",
+  entry: identitySchema,
+  sceneOf: (scene) => scene,
+};
 
 export async function createScenes({ obs, pictures, ...core }: Core & { obs: ObsLink; pictures: Pictures }) {
   const mirror = mirrorScenes(obs, core.toasts);
@@ -25,7 +31,7 @@ export async function createScenes({ obs, pictures, ...core }: Core & { obs: Obs
     schema: z.object({ cardSize: z.enum(CARD_SIZES) }),
     initial: { cardSize: "medium" },
   });
-  const hidden = await openList({ key: "hidden-scenes", entry: identitySchema, sceneOf: (scene) => scene });
+  const hidden = await openList(HIDDEN_SCENES);
 
   obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) =>
     hidden.update((all) => all.map((scene) => renamed(scene, oldSceneName, sceneName))),

@@ -2,6 +2,6 @@ import type { demo as english } from "../en/demo";
 
 export const demo: typeof english = {
   banner: "Demo",
-  detail: "Ein Beispielstudio. Nichts wird gespeichert oder gesendet.",
+  detail: "Speichert und sendet nichts.",
   leave: "Demo beenden",
 };

@@ -4,13 +4,11 @@ import type { SourcesMirror } from "../mirror";
 import { itemAt, keyOf, type Address } from "../state";
 import { describePin, findPinned, pinSchema, renamePin, type Pin } from "./pin";
 
+export const PINS = { key: "pins", entry: pinSchema, sceneOf: (pin: Pin) => pin.scene };
+
 /** Only the user deletes a pin: a quitting OBS reports every source as removed. */
 export async function createPins({ newId }: Core, scenes: Scenes, mirror: SourcesMirror) {
-  const { store, update } = await scenes.openList({
-    key: "pins",
-    entry: pinSchema,
-    sceneOf: (pin) => pin.scene,
-  });
+  const { store, update } = await scenes.openList(PINS);
   const collection = () => ({ scenes: scenes.store.getState().scenes, containers: mirror.store.getState() });
 
   function upToDate(pin: Pin) {
