@@ -16,8 +16,8 @@ interface SheetProps {
   onClose: () => void;
   /** With unsaved typing in it, the sheet asks before it closes. */
   unsaved?: boolean;
-  /** A sheet of fixed size whose content scrolls by itself: wide on a tablet, unless only "tall". */
-  roomy?: boolean | "tall";
+  /** For content that scrolls by itself: wide on a tablet, only "tall", or "fitted" to the content's height. */
+  roomy?: boolean | "tall" | "fitted";
   /** Stays in reach under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -40,7 +40,7 @@ export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, childr
       <View
         style={[
           styles.sheet,
-          roomy && styles.tall,
+          roomy && roomy !== "fitted" && styles.tall,
           roomy === true && isLandscape && styles.wide,
           !isTablet && [styles.docked, { paddingBottom: bottom }],
         ]}

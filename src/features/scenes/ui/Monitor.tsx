@@ -19,20 +19,23 @@ interface MonitorProps {
   side?: Side;
   /** Why the picture is not quite what viewers see. */
   caveat?: string | null;
+  /** The shape of the picture, where it is not that of the canvas. */
+  aspect?: number;
+  onAspect?: (aspect: number) => void;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A large live picture, with its tally and its name. */
-export function Monitor({ source, side, caveat, testID, style }: MonitorProps) {
+export function Monitor({ source, side, caveat, aspect: ownAspect, onAspect, testID, style }: MonitorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [{ width, height }, onLayout] = useSize();
-  const aspect = useScenesState((state) => state.aspect);
+  const aspect = useScenesState((state) => ownAspect ?? state.aspect);
   const name = source ?? t("scenes.noScene");
   const label = [side ? t(`scenes.spoken.${side}`, { name }) : name, caveat].filter(Boolean).join(". ");
   // A rounding error would otherwise leave a dark hairline at one edge.
-  const fitsExactly = Math.abs(width / aspect - height) <= 1;
+  const fitsExactly = Math.abs(width / aspect - height) <= 2;
   const isSmall = width < NAMED_FROM_WIDTH;
   return (
     <View
@@ -49,6 +52,7 @@ export function Monitor({ source, side, caveat, testID, style }: MonitorProps) {
           kind="monitor"
           width={Math.min(width, height * aspect)}
           fit={fitsExactly ? "cover" : "contain"}
+          onAspect={onAspect}
         />
       )}
       {side && (

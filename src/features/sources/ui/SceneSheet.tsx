@@ -20,6 +20,7 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
   const { isLandscape } = useFormFactor();
   const studioMode = useScenesState((state) => state.studioMode);
   const isOnProgram = useScenesState((state) => state.program === scene);
+  const hasNowhereToGo = isOnProgram && !studioMode;
   const pictureStyle = isLandscape ? styles.fill : styles.wide;
   const isGone = useScenesState((state) => !state.scenes.some(({ name }) => name === scene));
 
@@ -42,8 +43,9 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
             <Monitor source={scene} testID="scene-picture" style={pictureStyle} />
           )}
           <Button
+            kind={hasNowhereToGo ? "secondary" : "primary"}
             label={t(studioMode ? "scenes.sheet.preview" : "scenes.sheet.air")}
-            disabled={!useObsReady() || (isOnProgram && !studioMode)}
+            disabled={!useObsReady() || hasNowhereToGo}
             onPress={() => {
               void pick(scene);
               onClose();

@@ -20,6 +20,7 @@ interface SourceListProps {
   side: Side;
   /** Inside a scrolling page: the first rows, and a button that calls this for the rest. */
   onShowAll?: () => void;
+  narrow?: boolean;
 }
 
 function toggled(keys: ReadonlySet<string>, key: string) {
@@ -27,7 +28,7 @@ function toggled(keys: ReadonlySet<string>, key: string) {
   return copy.delete(key) ? copy : copy.add(key);
 }
 
-export function SourceList({ scene, side, onShowAll }: SourceListProps) {
+export function SourceList({ scene, side, onShowAll, narrow }: SourceListProps) {
   const { t } = useTranslation();
   const { pins } = useSources();
   const [expanded, setExpanded] = useState<ReadonlySet<string>>(new Set());
@@ -61,6 +62,8 @@ export function SourceList({ scene, side, onShowAll }: SourceListProps) {
         {...row}
         {...neighbours}
         actions={actions}
+        narrow={narrow}
+        opensToNothing={row.isExpanded && (rows[index + 1]?.depth ?? 0) <= row.depth}
         hasRuleAbove={index > 0 && index === pinned.length}
       />
     );

@@ -29,6 +29,9 @@ interface SourceRowProps extends SourceRowModel {
   pinAbove?: string;
   pinBelow?: string;
   hasRuleAbove: boolean;
+  /** Expanded, with no row under it. */
+  opensToNothing: boolean;
+  narrow?: boolean;
 }
 
 export const SourceRow = memo(function SourceRow({
@@ -36,6 +39,8 @@ export const SourceRow = memo(function SourceRow({
   pinAbove,
   pinBelow,
   hasRuleAbove,
+  opensToNothing,
+  narrow,
   ...row
 }: SourceRowProps) {
   const { t } = useTranslation();
@@ -43,7 +48,7 @@ export const SourceRow = memo(function SourceRow({
   const { pins } = useSources();
   const { pinId, isExpanded } = row;
   const name = row.copies > 1 ? `${row.name} ${row.copy}` : row.name;
-  const note = rowNote(row, t);
+  const note = rowNote(row, opensToNothing, t);
   const isOnAir = row.isShown && !row.isUnderHiddenParent;
   const opensUp = row.childCount !== null;
   const isDraggable = pinId !== null && Boolean(pinAbove ?? pinBelow);
@@ -55,18 +60,18 @@ export const SourceRow = memo(function SourceRow({
     onLongPress: inspect.onPress,
   };
 
-  const icon = (
+  const icon = !narrow && (
     <View style={styles.lead}>
-      {isDraggable && (
-        <View style={styles.grip}>
-          <Icon name="ellipsis-vertical" color="quiet" size={12} />
-        </View>
-      )}
       <IconWell
         name={row.isGone ? "help" : kindIcon(row.kind)}
         color={isOnAir ? "accent" : "quiet"}
         size={32}
       />
+      {isDraggable && (
+        <View style={styles.grip}>
+          <Icon name="reorder-two" size={12} />
+        </View>
+      )}
     </View>
   );
 
@@ -75,7 +80,7 @@ export const SourceRow = memo(function SourceRow({
       testID="source-row"
       style={[
         styles.row,
-        { paddingLeft: 6 + Math.min(row.depth, DEEPEST_INDENT) * INDENT },
+        { paddingLeft: (narrow ? 10 : 6) + Math.min(row.depth, DEEPEST_INDENT) * INDENT },
         hasRuleAbove && styles.afterPins,
       ]}
     >
@@ -88,7 +93,7 @@ export const SourceRow = memo(function SourceRow({
           {icon}
         </DragHandle>
       ) : (
-        opensUp && <Tappable {...inspect}>{icon}</Tappable>
+        opensUp && icon && <Tappable {...inspect}>{icon}</Tappable>
       )}
       <Tappable {...(opensUp ? expand : inspect)} accessibilityHint={note.text} style={styles.body}>
         {!isDraggable && !opensUp && icon}
@@ -146,8 +151,20 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.line,
   },
   lead: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
-  grip: { position: "absolute", left: -6 },
+  grip: {
+    position: "absolute",
+    right: 1,
+    bottom: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    width: 17,
+    height: 17,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.round,
+    backgroundColor: colors.panel,
+  },
   body: { flex: 1, flexDirection: "row", alignItems: "center" },
-  texts: { flexShrink: 1, paddingLeft: 2 },
+  texts: { flexShrink: 1, paddingLeft: 3 },
   expander: { marginLeft: 6, padding: 3, borderRadius: radius.round, backgroundColor: colors.well },
 }));

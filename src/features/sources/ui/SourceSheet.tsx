@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "../../../components/Button";
 import { Group } from "../../../components/Group";
@@ -7,12 +6,13 @@ import { Notice } from "../../../components/Notice";
 import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import { useObsReady } from "../../obs";
-import { Monitor, useSceneNames } from "../../scenes";
+import { useSceneNames } from "../../scenes";
 import { useSideView, useSources } from "../hooks";
 import { keyOf } from "../state";
 import { usesOf, withAncestors } from "../tree";
 import { Eye } from "./Eye";
 import { FilterGroup } from "./FilterGroup";
+import { SourcePicture } from "./SourcePicture";
 import { useReairConsent } from "./useReairConsent";
 import { useSheetSubject } from "./useSheetSubject";
 
@@ -72,17 +72,22 @@ export function SourceSheet({ source: openedAs, onClose }: { source: string; onC
 
   return (
     <Sheet title={source} onClose={onClose} footer={footer}>
-      <Monitor source={source} testID="source-picture" style={styles.picture} />
+      <SourcePicture source={source} />
       <Group title={t("sources.usedIn")}>
         {uses.map((use) => {
           const holders = withAncestors(containers, use.container);
           const outer = scenes.filter((scene) => scene !== use.container && holders.has(scene));
+          const copies = uses.filter(({ container }) => container === use.container);
+          const notes = [
+            copies.length > 1 && t("sources.copy", { copy: copies.indexOf(use) + 1, copies: copies.length }),
+            outer.length > 0 && t("sources.place", { place: outer.join(", ") }),
+          ];
           return (
             <Row
               key={keyOf(use)}
               icon={scenes.includes(use.container) ? "image" : "folder"}
               title={use.container}
-              detail={outer.length > 0 ? t("sources.place", { place: outer.join(", ") }) : undefined}
+              detail={notes.filter(Boolean).join(" · ")}
               trailing={
                 <Eye
                   label={t("sources.showIn", { name: source, place: use.container })}
@@ -99,5 +104,3 @@ export function SourceSheet({ source: openedAs, onClose }: { source: string; onC
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ picture: { height: 200 } });

@@ -2,10 +2,11 @@ import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../app/theme";
-import { IconButton } from "../../../components/Button";
+import { Label } from "../../../components/Label";
 import { PanelHeader } from "../../../components/Panel";
 import { Placeholder } from "../../../components/Placeholder";
 import { Segmented } from "../../../components/Segmented";
+import { Tappable } from "../../../components/Tappable";
 import { useScenesState, type Side } from "../../scenes";
 import { PinsSheet } from "./PinsSheet";
 import { SourceList } from "./SourceList";
@@ -20,9 +21,11 @@ const SteadyList = memo(SourceList);
 interface SourcesPanelProps {
   /** Inside a scrolling page it shows the first rows only, and calls this for a scene's full list. */
   onShowAll?: (scene: string) => void;
+  /** Gives the names all the room: no icons, and no button for all pins. */
+  narrow?: boolean;
 }
 
-export function SourcesPanel({ onShowAll }: SourcesPanelProps) {
+export function SourcesPanel({ onShowAll, narrow }: SourcesPanelProps) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<Side>("preview");
   const [hasPinsOpen, setPinsOpen] = useState(false);
@@ -35,12 +38,13 @@ export function SourcesPanel({ onShowAll }: SourcesPanelProps) {
   return (
     <>
       <PanelHeader title={t("sources.title")} detail={scene}>
-        <IconButton
-          icon="star-half"
-          label={t("sources.allPins")}
-          onPress={() => setPinsOpen(true)}
-          style={styles.overEyes}
-        />
+        {!narrow && (
+          <Tappable label={t("sources.allPins")} onPress={() => setPinsOpen(true)} style={styles.allPins}>
+            <Label strong color="accent" maxFontSizeMultiplier={1.2}>
+              {t("sources.allPinsBrief")}
+            </Label>
+          </Tappable>
+        )}
       </PanelHeader>
       {studioMode && (
         <View style={styles.tabs}>
@@ -56,7 +60,12 @@ export function SourcesPanel({ onShowAll }: SourcesPanelProps) {
       {scene === null ? (
         <Placeholder icon="layers-outline" title={t("scenes.noScene")} />
       ) : (
-        <SteadyList scene={scene} side={side} onShowAll={onShowAll && (() => onShowAll(scene))} />
+        <SteadyList
+          scene={scene}
+          side={side}
+          narrow={narrow}
+          onShowAll={onShowAll && (() => onShowAll(scene))}
+        />
       )}
       {hasPinsOpen && <PinsSheet onClose={() => setPinsOpen(false)} />}
     </>
@@ -64,6 +73,6 @@ export function SourcesPanel({ onShowAll }: SourcesPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  overEyes: { marginRight: space.sm },
+  allPins: { justifyContent: "center", paddingHorizontal: space.sm },
   tabs: { paddingHorizontal: space.md, paddingBottom: space.xs },
 });
