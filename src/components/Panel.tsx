@@ -14,6 +14,8 @@ export function Panel({ inline, children, style, ...rest }: ViewProps & { inline
   );
 }
 
+export const PANEL_HEADER_HEIGHT = TOUCH_SIZE + 2;
+
 interface PanelHeaderProps {
   title: string;
   /** Quiet text after the title. */
@@ -45,7 +47,7 @@ const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    minHeight: TOUCH_SIZE + 2,
+    minHeight: PANEL_HEADER_HEIGHT,
     paddingLeft: space.md,
     paddingRight: space.xs,
   },

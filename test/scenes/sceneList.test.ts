@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { columnsFor, hiddenNames, searchNames } from "../../src/features/scenes/sceneList";
+import { columnsFor, hiddenNames, overviewColumns, searchNames } from "../../src/features/scenes/sceneList";
 import { startShow } from "../support/app/show";
 import { eventually } from "../support/waiting";
 
@@ -19,6 +19,12 @@ test.each([
 test("portrait cards get more columns and ultrawide ones fewer", () => {
   expect([9 / 16, 16 / 9, 32 / 9].map((aspect) => columnsFor(500, "medium", aspect))).toEqual([6, 3, 2]);
   expect(["small", "large"].map((size) => columnsFor(500, size, 16 / 9))).toEqual([5, 2]);
+});
+
+test("small cards get narrower until a dozen are in view, as far as a thumb allows", () => {
+  const columnsIn = (height) =>
+    overviewColumns(418, 16 / 9, (width) => Math.floor(height / ((width * 9) / 16 + 29)));
+  expect([400, 260, 220, 60].map(columnsIn)).toEqual([4, 4, 5, 5]);
 });
 
 test("a hidden scene stays hidden through renames and a relaunch, and can come back", async () => {

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { radius, themedStyles } from "../../app/theme";
 import { THUMB_WIDTH, TRACK_HEIGHT } from "../../components/Slider";
 import { useSize } from "../../shared/useSize";
+import { useObsReady } from "../obs";
 import { ChannelRow, ROW_HEIGHT, TRACK } from "./ChannelRow";
 import { Meters } from "./Meters";
 import { useIsOnScreen } from "./useIsOnScreen";
@@ -23,6 +24,7 @@ export function ChannelList({ names }: { names: string[] }) {
     <View ref={frame} onLayout={onFrameLayout} style={styles.frame}>
       <ScrollView
         nestedScrollEnabled
+        tabIndex={useObsReady() ? undefined : 0}
         alwaysBounceVertical={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>

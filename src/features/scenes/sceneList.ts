@@ -7,6 +7,7 @@ export type CardSize = (typeof CARD_SIZES)[number];
 const CARD_WIDTH: Record<CardSize, number> = { small: 84, medium: 124, large: 190 };
 export const CARD_GAP = 10;
 const NARROWEST_CARD = 64;
+const OVERVIEW_CARDS = 12;
 
 const plain = (text: string) =>
   text
@@ -29,4 +30,17 @@ export function hiddenNames(scenes: Identity[], hidden: Identity[]) {
 export function columnsFor(width: number, size: CardSize, aspect: number) {
   const least = Math.max(NARROWEST_CARD, CARD_WIDTH[size] * Math.sqrt(aspect / (16 / 9)));
   return Math.max(1, Math.floor((width + CARD_GAP) / (least + CARD_GAP)));
+}
+
+export const cardWidthFor = (width: number, columns: number) => (width - (columns - 1) * CARD_GAP) / columns;
+
+/** Small cards are for overview, so a low panel gets more columns until a dozen cards are in view. */
+export function overviewColumns(width: number, aspect: number, rowsInView: (cardWidth: number) => number) {
+  let columns = columnsFor(width, "small", aspect);
+  while (
+    columns * rowsInView(cardWidthFor(width, columns)) < OVERVIEW_CARDS &&
+    cardWidthFor(width, columns + 1) >= NARROWEST_CARD
+  )
+    columns++;
+  return columns;
 }

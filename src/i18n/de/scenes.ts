@@ -19,6 +19,7 @@ export const scenes: typeof english = {
   hiddenCount: "{{count}} ausgeblendet",
   options: "Szenenoptionen",
   cardSize: "Kartengröße",
+  holdHint: "Halte eine Karte gedrückt, um die Szene vorzubereiten, ohne sie zu senden.",
   size: { small: "Klein", medium: "Mittel", large: "Groß" },
   hideScenes: "Hilfsszenen ausblenden",
   hideScenesDetail: "Nur auf diesem Gerät. Die Suche findet sie weiterhin.",

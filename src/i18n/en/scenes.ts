@@ -17,6 +17,7 @@ export const scenes = {
   hiddenCount: "{{count}} hidden",
   options: "Scene options",
   cardSize: "Card size",
+  holdHint: "Press and hold a card to see the scene and prepare its sources without airing it.",
   size: { small: "Small", medium: "Medium", large: "Large" },
   hideScenes: "Hide helper scenes",
   hideScenesDetail: "Only on this device. Search still finds them.",

@@ -9,8 +9,10 @@ type RoomLayout = Record<"stage" | "scenes" | "sources" | "mixer" | "chat", Box>
 
 export const GAP = 12;
 export const TRANSITION_WIDTH = 112;
-/** The header and two rows of cards. */
-const LEAST_SCENES_HEIGHT = 240;
+/** The header and two rows of cards, or three of small ones. */
+const LEAST_SCENES_HEIGHT = 252;
+/** Three portrait cards. */
+const LEAST_SCENES_WIDTH = 264;
 const THREE_CHANNELS_HEIGHT = 220;
 
 const clamp = (value: number, least: number, most: number) =>
@@ -41,8 +43,12 @@ function landscapeColumns({ width, height }: Size) {
   return { sourcesWidth: sources + Math.round(spare / 2), chatWidth: chat + Math.round(spare / 2) };
 }
 
-/** The pictures take their canvas's shape, as far as that leaves room for the scenes. */
+/** The pictures take their canvas's shape, as far as that leaves room for the scenes below or beside. */
 function splitStage(box: Box, aspect: number, studioMode: boolean) {
+  if (aspect < 1 && !studioMode) {
+    const beside = Math.max(box.width - GAP - box.height * aspect, box.width / 2, LEAST_SCENES_WIDTH);
+    return splitRight(box, Math.round(beside));
+  }
   const pictureWidth = studioMode ? (box.width - TRANSITION_WIDTH - 2 * GAP) / 2 : box.width;
   const most = Math.min(box.height * (studioMode ? 0.42 : 0.55), box.height - LEAST_SCENES_HEIGHT - GAP);
   return splitTop(box, clamp(Math.min(pictureWidth / aspect, most), 120, box.height / 1.8));

@@ -10,7 +10,7 @@ import { useSceneMark, useScenes } from "../hooks";
 import { MARK_TONES, SceneTag } from "./SceneTag";
 
 export const RING_WIDTH = 3;
-const WORDED_FROM_WIDTH = 78;
+const WORDED_FROM_WIDTH = 94;
 
 interface SceneButtonProps {
   name: string;

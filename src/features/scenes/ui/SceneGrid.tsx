@@ -1,12 +1,13 @@
 import { useMemo } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useScrollWindow } from "../../../shared/useScrollWindow";
+import { useObsReady } from "../../obs";
 import { useScenesState } from "../hooks";
 import { CARD_GAP } from "../sceneList";
 import { RING_WIDTH } from "./SceneButton";
 import { SceneCard, sceneCardHeight } from "./SceneCard";
 
-const ROW_GAP = 8;
+export const ROW_GAP = 8;
 
 interface SceneGridProps {
   names: string[];
@@ -14,14 +15,16 @@ interface SceneGridProps {
   /** Cards side by side in each row or, on a sideways shelf, one above the other. */
   across: number;
   sideways?: boolean;
+  /** Crops a portrait canvas to a square, where its cards would be too tall to choose from. */
+  cropped?: boolean;
   /** The room at the left and right, at least enough for a card's ring. */
   inset: number;
   onOpen?: (name: string) => void;
 }
 
 /** Scrolling scene cards, of which only those in view cost screenshots. */
-export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }: SceneGridProps) {
-  const aspect = useScenesState((state) => state.aspect);
+export function SceneGrid({ names, cardWidth, across, sideways, cropped, inset, onOpen }: SceneGridProps) {
+  const aspect = useScenesState((state) => (cropped ? Math.max(1, state.aspect) : state.aspect));
   const { scrollProps, shows } = useScrollWindow(sideways);
   const rowHeight = sceneCardHeight(cardWidth, aspect, useWindowDimensions().fontScale) + ROW_GAP;
   const length = sideways ? cardWidth + CARD_GAP : rowHeight;
@@ -37,6 +40,8 @@ export function SceneGrid({ names, cardWidth, across, sideways, inset, onOpen }:
     <FlatList
       data={lines}
       horizontal={sideways}
+      // Disabled cards take no focus, and a keyboard must still be able to scroll.
+      tabIndex={useObsReady() ? undefined : 0}
       {...scrollProps}
       getItemLayout={(_lines, index) => ({ index, length, offset: index * length })}
       initialNumToRender={6}

@@ -18,7 +18,7 @@ export function SceneOptionsSheet({ onClose }: { onClose: () => void }) {
   const [isChoosing, setChoosing] = useState(false);
   return (
     <Sheet title={t("scenes.options")} onClose={onClose}>
-      <Group padded title={t("scenes.cardSize")}>
+      <Group padded title={t("scenes.cardSize")} footer={t("scenes.holdHint")}>
         <Segmented
           label={t("scenes.cardSize")}
           options={CARD_SIZES.map((value) => ({ value, label: t(`scenes.size.${value}`) }))}

@@ -1,17 +1,18 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { space } from "../../../app/theme";
 import { IconButton } from "../../../components/Button";
 import { Field } from "../../../components/Field";
-import { PanelHeader } from "../../../components/Panel";
+import { PANEL_HEADER_HEIGHT, PanelHeader } from "../../../components/Panel";
 import { Placeholder } from "../../../components/Placeholder";
 import { useSize } from "../../../shared/useSize";
 import { useObsReady } from "../../obs";
 import { useSceneNames, useScenes, useScenesState } from "../hooks";
-import { CARD_GAP, columnsFor, searchNames } from "../sceneList";
-import { SceneGrid } from "./SceneGrid";
+import { cardWidthFor, columnsFor, overviewColumns, searchNames } from "../sceneList";
+import { sceneCardHeight } from "./SceneCard";
+import { ROW_GAP, SceneGrid } from "./SceneGrid";
 import { SceneOptionsSheet } from "./SceneOptionsSheet";
 
 /** On a shelf the next cards peek in, which shows that it scrolls. */
@@ -58,7 +59,8 @@ interface ScenesPanelProps {
 
 export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
   const { t } = useTranslation();
-  const [{ width }, onLayout] = useSize();
+  const [{ width, height }, onLayout] = useSize();
+  const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string | null>(null);
   const [hasOptionsOpen, setOptionsOpen] = useState(false);
   const { cardSize } = useStore(useScenes().view);
@@ -68,7 +70,14 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
   // A search also finds hidden scenes, which is the quick way to one.
   const names = useMemo(() => (query ? searchNames(all, query) : listed), [all, listed, query]);
   const room = width - 2 * space.md - (inline ? SHELF_PEEK : 0);
-  const columns = columnsFor(room, cardSize, aspect);
+  const rowsInView = (cardWidth: number) =>
+    Math.floor(
+      (height - PANEL_HEADER_HEIGHT + space.xs) / (sceneCardHeight(cardWidth, aspect, fontScale) + ROW_GAP),
+    );
+  const columns =
+    cardSize === "small" && !inline
+      ? overviewColumns(room, aspect, rowsInView)
+      : columnsFor(room, cardSize, aspect);
 
   return (
     <View onLayout={onLayout} style={!inline && styles.fill}>
@@ -106,7 +115,7 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
         <SceneGrid
           key={`${query}/${cardSize}`}
           names={names}
-          cardWidth={(room - (columns - 1) * CARD_GAP) / columns}
+          cardWidth={cardWidthFor(room, columns)}
           across={inline ? Math.min(SHELF_ROWS, columns) : columns}
           sideways={inline}
           inset={space.md}
