@@ -48,6 +48,7 @@ export function Deck() {
                 names={listed}
                 cardWidth={scenesWidth}
                 across={1}
+                cropped
                 inset={RING_WIDTH}
                 onOpen={setOpenScene}
               />

@@ -8,6 +8,7 @@ import { Tappable, type TappableProps } from "../../components/Tappable";
 
 const TINY_BELOW = 66;
 const TWO_LINES_FROM = 82;
+const LARGE_FROM = 124;
 
 export interface TileBox {
   left: number;
@@ -18,6 +19,7 @@ export interface TileBox {
 
 export const TILE_TEXT = { strong: true, maxFontSizeMultiplier: 1.15 };
 export const tileRadius = ({ width }: TileBox) => (width < TINY_BELOW ? radius.control : radius.panel);
+const isLarge = ({ width, height }: TileBox) => Math.min(width, height) >= LARGE_FROM;
 export const tileTextSize = ({ width }: TileBox) => (width < 100 ? "caption" : "body");
 
 export interface TileFaceProps extends Omit<TappableProps, "label"> {
@@ -35,6 +37,7 @@ export function TileFace({ box, icon, iconColor = "accent", title, caption, tone
   const colors = useColors();
   const lit = tone && TONES[tone];
   const isTiny = box.width < TINY_BELOW;
+  const wellSize = isLarge(box) ? 48 : 32;
   const isLow = box.height < TWO_LINES_FROM;
   return (
     <Tappable
@@ -46,21 +49,22 @@ export function TileFace({ box, icon, iconColor = "accent", title, caption, tone
         styles.tile,
         box,
         { borderRadius: tileRadius(box), backgroundColor: colors[lit?.fill ?? "panel"] },
+        isLarge(box) && styles.large,
         isLow && styles.low,
         isTiny && styles.tiny,
       ]}
     >
       {lit || isLow ? (
-        <View style={!isLow && styles.bareIcon}>
-          <Icon name={icon} color={lit?.ink ?? iconColor} size={isLow ? 18 : 22} />
+        <View style={!isLow && [styles.bareIcon, { width: wellSize, height: wellSize }]}>
+          <Icon name={icon} color={lit?.ink ?? iconColor} size={isLow ? 18 : Math.round(wellSize * 0.68)} />
         </View>
       ) : (
-        <IconWell name={icon} color={iconColor} size={32} />
+        <IconWell name={icon} color={iconColor} size={wellSize} />
       )}
       <View style={styles.texts}>
         <Label
           {...TILE_TEXT}
-          size={tileTextSize(box)}
+          size={isLarge(box) ? "row" : tileTextSize(box)}
           color={lit?.ink}
           centered={isTiny}
           numberOfLines={caption || !title.includes(" ") ? 1 : 2}
@@ -94,9 +98,10 @@ const styles = StyleSheet.create({
     padding: space.sm + 1,
     paddingRight: space.xs,
   },
+  large: { padding: space.md },
   low: { paddingVertical: 5, paddingLeft: 6, paddingRight: 2 },
   tiny: { alignItems: "center", justifyContent: "space-evenly", paddingLeft: 1, paddingRight: 1 },
-  bareIcon: { padding: 5 },
+  bareIcon: { alignItems: "center", justifyContent: "center" },
   texts: { alignSelf: "stretch" },
   tinyText: { fontSize: 10, lineHeight: 13, letterSpacing: -0.5 },
 });

@@ -2,13 +2,12 @@ import { packTiles, tileBox, type DeckGeometry } from "@scenelamp/contract/deck"
 import { useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../../app/theme";
-import { Panel } from "../../components/Panel";
 import { useScrollWindow } from "../../shared/useScrollWindow";
 import { RING_WIDTH } from "../scenes";
-import { SourcesPanel, StageMonitor } from "../sources";
 import { DeckHints } from "./DeckHints";
 import { DeckTile } from "./DeckTile";
 import { useTiles } from "./useTiles";
+import { ProgramAndSources } from "./ProgramAndSources";
 
 /** Tiles this far outside the view are drawn ahead of a scroll; the rest cost nothing. */
 const DRAWN_AHEAD = 700;
@@ -33,14 +32,7 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
   return (
     <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {placed.length === 0 ? (
-        <>
-          <View style={styles.pictureRoom}>
-            <StageMonitor side="program" testID="deck-picture" style={styles.picture} />
-          </View>
-          <Panel inline>
-            <SourcesPanel onShowAll={onOpenScene} />
-          </Panel>
-        </>
+        <ProgramAndSources onOpenScene={onOpenScene} />
       ) : (
         <View
           testID="deck-grid"
@@ -70,6 +62,4 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: RING_WIDTH, paddingBottom: space.md },
-  pictureRoom: { maxWidth: 520 },
-  picture: { aspectRatio: 16 / 9 },
 });
