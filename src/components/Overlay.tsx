@@ -7,8 +7,6 @@ import { KeyboardRoom } from "./KeyboardRoom";
 import { ModalWindow } from "./ModalWindow";
 import { ToastHost } from "./ToastHost";
 
-const FOOTER_HEIGHT = 72;
-
 interface StageProps {
   atBottom?: boolean;
   onDismiss: () => void;
@@ -30,7 +28,7 @@ function Stage({ atBottom, onDismiss, children }: StageProps) {
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       {children}
-      <ToastHost clearance={atBottom ? FOOTER_HEIGHT : undefined} />
+      <ToastHost place={atBottom ? "top" : "bottom"} />
     </View>
   );
 }

@@ -36,14 +36,21 @@ function ToastView({ toast }: { toast: ShownToast }) {
   );
 }
 
+const FOOTER_HEIGHT = 68;
+
 /** A modal covers everything under it, so each layer has a host and only the top one draws. */
-export function ToastHost({ clearance = space.xs }: { clearance?: number }) {
+export function ToastHost({ place = "bottom" }: { place?: "top" | "aboveFooter" | "bottom" }) {
   const shown = useStore(useCore().toasts.store, (state) => state.shown);
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   if (!useIsTopLayer()) return null;
+  const places = {
+    top: { top: top + space.xs },
+    aboveFooter: { bottom: bottom + FOOTER_HEIGHT },
+    bottom: { bottom: bottom + space.xs },
+  };
   return (
-    <View style={[styles.host, { bottom: bottom + clearance }]}>
+    <View style={[styles.host, places[place]]}>
       {shown.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}

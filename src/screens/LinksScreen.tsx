@@ -1,10 +1,10 @@
-import { Page } from "../components/Page";
 import { LinkList } from "../features/settings";
+import { ListPage } from "./parts/ListPage";
 
 export function LinksScreen() {
   return (
-    <Page fixed>
+    <ListPage>
       <LinkList />
-    </Page>
+    </ListPage>
   );
 }

@@ -1,10 +1,10 @@
-import { Page } from "../components/Page";
 import { QuickMessageList } from "../features/settings";
+import { ListPage } from "./parts/ListPage";
 
 export function QuickMessagesScreen() {
   return (
-    <Page fixed>
+    <ListPage>
       <QuickMessageList />
-    </Page>
+    </ListPage>
   );
 }

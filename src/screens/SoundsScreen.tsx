@@ -1,11 +1,11 @@
-import { Page } from "../components/Page";
 import { SoundBrowserButton } from "../features/companion";
 import { SoundList } from "../features/settings";
+import { ListPage } from "./parts/ListPage";
 
 export function SoundsScreen() {
   return (
-    <Page fixed>
+    <ListPage>
       <SoundList renderBrowser={(onPick) => <SoundBrowserButton onPick={onPick} />} />
-    </Page>
+    </ListPage>
   );
 }
