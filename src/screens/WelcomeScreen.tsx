@@ -10,6 +10,7 @@ import { Page } from "../components/Page";
 import { Row } from "../components/Row";
 import { useSignedIn } from "../features/account";
 import { useDemoSwitch } from "../features/demo";
+import { useFormFactor } from "../shared/formFactor";
 
 const PROMISES = [
   { topic: "scenes", icon: "images" },
@@ -17,43 +18,71 @@ const PROMISES = [
   { topic: "local", icon: "wifi" },
 ] as const;
 
+function Promises() {
+  const { t } = useTranslation();
+  return (
+    <Group>
+      {PROMISES.map(({ topic, icon }) => (
+        <Row
+          key={topic}
+          icon={icon}
+          title={t(`welcome.${topic}.title`)}
+          detail={t(`welcome.${topic}.detail`)}
+        />
+      ))}
+    </Group>
+  );
+}
+
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const routes = useRoutes();
   const demo = useDemoSwitch();
   const isSignedIn = useSignedIn();
+  const { isTablet, isLandscape } = useFormFactor();
+  // In one column, a phone on its side would show none of the buttons.
+  const isLow = isLandscape && !isTablet;
   return (
     <Page edges={["top", "left", "right", "bottom"]}>
-      <View style={styles.column}>
-        <View style={styles.brand}>
-          <Mark width={112} />
-          <Label role="heading" size="display" style={styles.name}>
-            {t("welcome.name")}
-          </Label>
-          <Label size="row" color="quiet" centered>
-            {t("welcome.headline")}
-          </Label>
-        </View>
-        <Group>
-          {PROMISES.map(({ topic, icon }) => (
-            <Row
-              key={topic}
-              icon={icon}
-              title={t(`welcome.${topic}.title`)}
-              detail={t(`welcome.${topic}.detail`)}
+      <View style={styles.columns}>
+        <View style={[styles.column, isLow && styles.lowColumn]}>
+          <View style={styles.brand}>
+            <View style={[styles.logo, isLow && styles.lowLogo]}>
+              <Mark width={isLow ? 64 : 112} />
+              <Label role="heading" size="display" maxFontSizeMultiplier={1.2} style={styles.name}>
+                {t("welcome.name")}
+              </Label>
+            </View>
+            <Label size="row" color="quiet" centered>
+              {t("welcome.headline")}
+            </Label>
+          </View>
+          {!isLow && <Promises />}
+          <View style={styles.ways}>
+            <Button
+              label={t(isSignedIn ? "connections.title" : "welcome.connectWithoutAccount")}
+              onPress={() => routes.navigate("Connect")}
             />
-          ))}
-        </Group>
-        <View style={styles.ways}>
-          <Button
-            label={t(isSignedIn ? "connections.title" : "welcome.connectWithoutAccount")}
-            onPress={() => routes.navigate("Connect")}
-          />
-          {!isSignedIn && (
-            <Button kind="secondary" label={t("welcome.signIn")} onPress={() => routes.navigate("SignIn")} />
-          )}
-          <Button kind="plain" icon="play-circle-outline" label={t("welcome.tryDemo")} onPress={demo.enter} />
+            {!isSignedIn && (
+              <Button
+                kind="secondary"
+                label={t("welcome.signIn")}
+                onPress={() => routes.navigate("SignIn")}
+              />
+            )}
+            <Button
+              kind="plain"
+              icon="play-circle-outline"
+              label={t("welcome.tryDemo")}
+              onPress={demo.enter}
+            />
+          </View>
         </View>
+        {isLow && (
+          <View style={styles.column}>
+            <Promises />
+          </View>
+        )}
       </View>
       <Label size="caption" color="quiet" centered>
         {t("welcome.independent")}
@@ -69,16 +98,19 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  column: {
+  columns: {
     flexGrow: 1,
-    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
     justifyContent: "center",
-    width: "100%",
-    maxWidth: 440,
     gap: space.xl,
   },
+  column: { flex: 1, maxWidth: 440, gap: space.xl },
+  lowColumn: { gap: space.lg },
+  logo: { alignItems: "center", gap: space.lg },
+  lowLogo: { flexDirection: "row", gap: space.md },
   brand: { alignItems: "center", gap: space.xs },
-  name: { marginTop: space.md, fontSize: 34, lineHeight: 42 },
+  name: { fontSize: 34, lineHeight: 42 },
   ways: { gap: space.sm },
   settings: { position: "absolute", top: space.sm, right: space.sm },
 });
