@@ -4,6 +4,7 @@ import { space } from "../app/theme";
 import { Panel } from "../components/Panel";
 import { HealthStrip } from "../features/health";
 import { MixerPanel } from "../features/mixer";
+import { MoreOutputsButton } from "../features/outputs";
 import { ScenesPanel, StudioModeSwitch } from "../features/scenes";
 import { SceneSheet, SourcesPanel } from "../features/sources";
 import { useFormFactor } from "../shared/formFactor";
@@ -16,6 +17,7 @@ function Bar() {
   return (
     <>
       <TitleWithHealth />
+      <MoreOutputsButton />
       <StudioModeSwitch compact />
     </>
   );

@@ -16,6 +16,9 @@ const dark = {
   healthy: "#5fd08a",
   onHealthy: "#08210f",
   warning: "#f0c94f",
+  /** The same meaning as a fill, bright in both themes: paused, cut off, or nearly too loud. */
+  amber: "#f7c035",
+  onAmber: "#241806",
   /** Behind video, which is dark in both themes. */
   screen: "#0b0a09",
   onScreen: "#f6eee4",
@@ -40,7 +43,7 @@ const light: Palette = {
   danger: "#b71c1c",
   healthy: "#1d7240",
   onHealthy: "#ffffff",
-  warning: "#7a5c00",
+  warning: "#9a4a00",
   scrim: "rgba(34, 27, 20, 0.5)",
 };
 

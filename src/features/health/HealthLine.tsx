@@ -1,10 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Label } from "../../components/Label";
 import { useHealth } from "./hooks";
 
-/** The figures in one line. Trouble takes their place, so that a narrow screen cannot cut it off. */
-export function HealthLine() {
+const MOST_FONT_SCALE = 1.25;
+/** The width that the line needs up to the end of each part. */
+const PART_ENDS = [0, 160, 208, 272];
+
+/** As many whole figures as fit in `room`. Trouble takes their place, so that it is never cut off. */
+export function HealthLine({ room }: { room: number }) {
+  const scale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
   const { t } = useTranslation();
   const { texts, figures, words, color, verdict, atFault, troubles } = useHealth();
   const hasTrouble = troubles.length > 0;
@@ -17,19 +22,21 @@ export function HealthLine() {
   const parts = hasTrouble
     ? [words, atFault && known[atFault]]
     : [verdict !== "healthy" && words, ...Object.values(known)];
+  const fitting = hasTrouble ? parts.length : PART_ENDS.filter((end) => end * scale <= room).length;
   return (
     <Label
       size="caption"
       tabular
       numberOfLines={1}
+      maxFontSizeMultiplier={MOST_FONT_SCALE}
       strong={hasTrouble}
       color={hasTrouble ? color : "quiet"}
       style={styles.line}
     >
-      {parts.filter(Boolean).join(" · ")}
+      {parts.filter(Boolean).slice(0, fitting).join(" · ")}
     </Label>
   );
 }
 
-// Tight enough for all four figures on the narrowest phone.
+// Tight enough for all four figures on most phones.
 const styles = StyleSheet.create({ line: { letterSpacing: -0.35 } });

@@ -8,7 +8,7 @@ import type { HoldState } from "./HoldTarget";
 import { canStop, isChanging, type Phase } from "./output";
 
 const ON = { fill: "program", ink: "onProgram" } as const;
-const INTERRUPTED = { fill: "warning", ink: "onAccent" } as const;
+const INTERRUPTED = { fill: "amber", ink: "onAmber" } as const;
 
 /** The colours of a button that is lit. */
 export const LIGHTS: Partial<Record<Phase, { fill: ColorRole; ink: ColorRole }>> = {

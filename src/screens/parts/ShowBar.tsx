@@ -11,6 +11,7 @@ import { LiveClock } from "../../features/outputs";
 import { LivePicture } from "../../features/pictures";
 import { SceneTag, useScenesState } from "../../features/scenes";
 import { useFormFactor } from "../../shared/formFactor";
+import { useSize } from "../../shared/useSize";
 
 const PICTURE_WIDTH = 64;
 
@@ -21,6 +22,7 @@ export function ShowBar() {
   const routes = useRoutes();
   const { isTablet } = useFormFactor();
   const program = useScenesState((state) => state.program);
+  const [{ width }, onLayout] = useSize();
   const isReady = useObsReady();
   if (!useLink(({ loaded }) => loaded) || program === null) return null;
   return (
@@ -33,7 +35,7 @@ export function ShowBar() {
         <View style={[styles.picture, !isReady && styles.stale]}>
           <LivePicture source={program} kind="thumbnail" width={PICTURE_WIDTH} />
         </View>
-        <View style={styles.texts}>
+        <View onLayout={onLayout} style={styles.texts}>
           <View style={[styles.line, !isReady && styles.stale]}>
             <Label strong numberOfLines={1} style={styles.texts}>
               {program}
@@ -43,9 +45,7 @@ export function ShowBar() {
             </Label>
             <SceneTag mark="program" />
           </View>
-          <Label size="caption" color="quiet" numberOfLines={1}>
-            <HealthLine />
-          </Label>
+          <HealthLine room={width} />
         </View>
       </Tappable>
     </SafeAreaView>
