@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { typeScale, useColors } from "../app/theme";
 
 export const MAX_FONT_SCALE = 1.6;
+export const DENSE_FONT_SCALE = 1.2;
 
 interface LabelProps extends TextProps {
   size?: keyof typeof typeScale;
@@ -11,6 +12,8 @@ interface LabelProps extends TextProps {
   centered?: boolean;
   /** For numbers that change, so that their neighbours hold still. */
   tabular?: boolean;
+  /** For a place that cannot grow, where the largest text would only be cut off. */
+  dense?: boolean;
 }
 
 export function Label({
@@ -19,13 +22,14 @@ export function Label({
   strong,
   centered,
   tabular,
+  dense,
   style,
   ...rest
 }: LabelProps) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={dense ? DENSE_FONT_SCALE : MAX_FONT_SCALE}
       {...rest}
       style={[
         typeScale[size],

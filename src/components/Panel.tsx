@@ -29,10 +29,10 @@ export function PanelHeader({ title, detail, children }: PanelHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Label role="heading" size="title" numberOfLines={1}>
+        <Label dense role="heading" size="title" numberOfLines={1}>
           {title}
         </Label>
-        <Label size="caption" color="quiet" numberOfLines={1} style={styles.detail}>
+        <Label dense size="caption" color="quiet" numberOfLines={1} style={styles.detail}>
           {detail}
         </Label>
       </View>

@@ -1,6 +1,6 @@
 import type { ColorRole } from "@scenelamp/contract/palette";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { space } from "../app/theme";
 import { Icon, IconWell, type IconName } from "./Icon";
 import { Label } from "./Label";
@@ -38,6 +38,8 @@ export function Row({
   compact,
 }: RowProps) {
   const isChoice = chosen !== undefined;
+  const { fontScale } = useWindowDimensions();
+  const lines = (usual: number) => (compact ? 1 : Math.ceil(usual * fontScale));
   const bodyStyle = [styles.body, compact && styles.compact, Boolean(trailing) && styles.beforeTrailing];
   const body = (
     <>
@@ -47,12 +49,13 @@ export function Row({
           size={compact ? "body" : "row"}
           strong
           color={danger ? "danger" : "ink"}
-          numberOfLines={compact ? 1 : 2}
+          dense={compact}
+          numberOfLines={lines(2)}
         >
           {title}
         </Label>
         {detail ? (
-          <Label size={compact ? "caption" : "body"} color="quiet" numberOfLines={compact ? 1 : 4}>
+          <Label size={compact ? "caption" : "body"} color="quiet" dense={compact} numberOfLines={lines(4)}>
             {detail}
           </Label>
         ) : null}

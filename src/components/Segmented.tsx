@@ -40,7 +40,7 @@ export function Segmented<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isChosen && { backgroundColor: colors[fill] }]}>
-              <Label strong numberOfLines={1} color={isChosen ? ink : "quiet"}>
+              <Label dense strong numberOfLines={1} color={isChosen ? ink : "quiet"}>
                 {option.label}
               </Label>
             </View>

@@ -26,7 +26,7 @@ export function Tag({ text, tone = "neutral", icon, style }: TagProps) {
     <View style={[styles.tag, { backgroundColor: useColors()[fill] }, style]}>
       {icon && <Icon name={icon} color={ink} size={13} />}
       {text !== undefined && (
-        <Label size="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.text}>
+        <Label size="caption" color={ink} numberOfLines={1} dense style={styles.text}>
           {text}
         </Label>
       )}

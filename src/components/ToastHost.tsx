@@ -22,15 +22,17 @@ function ToastView({ toast }: { toast: ShownToast }) {
   return (
     <View testID="toast" role={toast.tone === "error" ? "alert" : "status"} style={styles.toast}>
       <Icon name={icon} color={color} />
-      <Label style={styles.text}>{text}</Label>
-      {toast.action && (
-        <Button
-          kind="plain"
-          label={toast.action.label(t)}
-          onPress={() => toasts.runAction(toast.id)}
-          style={styles.action}
-        />
-      )}
+      <View style={styles.message}>
+        <Label style={styles.text}>{text}</Label>
+        {toast.action && (
+          <Button
+            kind="plain"
+            label={toast.action.label(t)}
+            onPress={() => toasts.runAction(toast.id)}
+            style={styles.action}
+          />
+        )}
+      </View>
       <IconButton icon="close" label={t("common.dismiss")} onPress={() => toasts.dismiss(toast.id)} />
     </View>
   );
@@ -79,6 +81,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
     boxShadow: `0 6px 24px -6px ${colors.scrim}`,
   },
-  text: { flex: 1, minWidth: 0, paddingLeft: 10, paddingVertical: 14 },
+  // An action too wide to leave the text its room goes under it.
+  message: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  text: { flexGrow: 1, flexBasis: 130, minWidth: 0, paddingLeft: 10, paddingVertical: 14 },
   action: { paddingHorizontal: space.sm },
 }));

@@ -49,7 +49,7 @@ export function WelcomeScreen() {
           <View style={styles.brand}>
             <View style={[styles.logo, isLow && styles.lowLogo]}>
               <Mark width={isLow ? 64 : 112} />
-              <Label role="heading" size="display" maxFontSizeMultiplier={1.2} style={styles.name}>
+              <Label role="heading" size="display" dense style={styles.name}>
                 {t("welcome.name")}
               </Label>
             </View>

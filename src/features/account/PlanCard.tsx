@@ -22,7 +22,7 @@ export function PlanCard({ profile }: { profile: Profile }) {
       <View style={styles.card}>
         <View style={styles.owner}>
           <View aria-hidden style={styles.initial}>
-            <Label size="display" color="accent" maxFontSizeMultiplier={1.2}>
+            <Label size="display" color="accent" dense>
               {email.charAt(0).toUpperCase()}
             </Label>
           </View>

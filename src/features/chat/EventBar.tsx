@@ -23,7 +23,7 @@ function Age({ at }: { at: string }) {
     return () => clearInterval(timer);
   }, []);
   return (
-    <Label size="caption" color="quiet" tabular>
+    <Label dense size="caption" color="quiet" tabular>
       {ageOf(at, now, t)}
     </Label>
   );
@@ -49,10 +49,10 @@ export function EventBar() {
       >
         <Icon name={icon} color="accent" size={18} />
         <View style={styles.words}>
-          <Label strong numberOfLines={1} style={styles.line}>
+          <Label dense strong numberOfLines={1} style={styles.line}>
             {name}
           </Label>
-          <Label numberOfLines={1} style={styles.line}>
+          <Label dense numberOfLines={1} style={styles.line}>
             {deed}
           </Label>
         </View>
@@ -73,7 +73,7 @@ function RecentEvents({ events, onClose }: { events: StreamEvent[]; onClose: () 
         {events.map((event) => {
           const { icon, name, deed } = describeEvent(event, t);
           const time = (
-            <Label size="caption" color="quiet" tabular style={styles.time}>
+            <Label dense size="caption" color="quiet" tabular style={styles.time}>
               {stamp(event.at)}
             </Label>
           );

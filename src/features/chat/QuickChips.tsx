@@ -40,7 +40,7 @@ function Chip({ text, disabled }: { text: string; disabled: boolean }) {
       style={styles.chip}
     >
       {/* The text keeps its room under the mark, so that no chip moves under a finger. */}
-      <Label strong numberOfLines={1} style={progress && styles.covered}>
+      <Label dense strong numberOfLines={1} style={progress && styles.covered}>
         {text}
       </Label>
       {progress && (
@@ -69,10 +69,10 @@ function NoQuickMessages() {
     >
       <Icon name="flash-outline" color="quiet" size={18} />
       <View style={styles.noneWords}>
-        <Label size="caption" color="quiet" numberOfLines={1}>
+        <Label dense size="caption" color="quiet" numberOfLines={1}>
           {state}
         </Label>
-        <Label size="caption" strong color="accent" numberOfLines={1}>
+        <Label dense size="caption" strong color="accent" numberOfLines={1}>
           {advice}
         </Label>
       </View>

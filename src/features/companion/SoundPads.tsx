@@ -34,7 +34,7 @@ export function SoundPads({ onLeave }: { onLeave: () => void }) {
                 style={styles.pad}
               >
                 <Icon name="volume-high" color="accent" />
-                <Label strong numberOfLines={2} style={styles.name}>
+                <Label dense strong numberOfLines={2} style={styles.name}>
                   {sound.title}
                 </Label>
               </Tappable>

@@ -19,9 +19,6 @@ const DOTS = {
   stopped: "danger",
 } as const;
 
-/** The bar that holds the title does not grow with the text. */
-const FONT_SCALE_IN_BAR = 1.25;
-
 function figuresOf({ obsVersion, roundTripMs }: LinkState) {
   const version = `OBS ${obsVersion?.split(".", 2).join(".") ?? ""}`;
   return roundTripMs === null ? version : `${version} · ${Math.max(1, roundTripMs)} ms`;
@@ -47,19 +44,12 @@ export function ConnectionTitle({ detail, dotColor }: { detail?: ReactNode; dotC
       onPress={() => routes.navigate("Connect")}
       style={styles.title}
     >
-      <Label size="title" numberOfLines={1} maxFontSizeMultiplier={FONT_SCALE_IN_BAR}>
+      <Label size="title" numberOfLines={1} dense>
         {name}
       </Label>
       <View style={styles.state}>
         <View style={[styles.dot, { backgroundColor: colors[dot] }]} />
-        <Label
-          size="caption"
-          color="quiet"
-          tabular
-          numberOfLines={1}
-          maxFontSizeMultiplier={FONT_SCALE_IN_BAR}
-          style={styles.words}
-        >
+        <Label size="caption" color="quiet" tabular numberOfLines={1} dense style={styles.words}>
           {status === "ready" ? (detail ?? <LinkFigures />) : state}
         </Label>
       </View>

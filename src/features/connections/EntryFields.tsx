@@ -1,11 +1,13 @@
 import { useState, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 import { space } from "../../app/theme";
 import { IconButton } from "../../components/Button";
 import { Field } from "../../components/Field";
+import { MAX_FONT_SCALE } from "../../components/Label";
 import type { EntryForm } from "./useEntryForm";
 
+const PORT_DIGITS_WIDTH = 62;
 const LONGEST_LINK = 2000;
 /** The keychain takes 2 kB. */
 const LONGEST_PASSWORD = 500;
@@ -28,6 +30,8 @@ export function EntryFields({
   const { t } = useTranslation();
   const [isRevealed, setRevealed] = useState(false);
   const { entry, problems, change, tidy } = form;
+  const portWidth =
+    PORT_DIGITS_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) + 2 * space.lg;
   return (
     <>
       <View style={styles.place}>
@@ -46,7 +50,7 @@ export function EntryFields({
             onSubmitEditing={() => passwordRef.current?.focus()}
           />
         </View>
-        <View style={styles.port}>
+        <View style={[styles.port, { minWidth: portWidth }]}>
           <Field
             label={t("connections.form.port")}
             value={entry.port}
@@ -85,5 +89,5 @@ export function EntryFields({
 const styles = StyleSheet.create({
   place: { flexDirection: "row", gap: space.md },
   address: { flex: 1 },
-  port: { width: "25%", minWidth: 92 },
+  port: { width: "25%" },
 });

@@ -23,7 +23,7 @@ export function ProgramAndSources({ onOpenScene }: { onOpenScene: (name: string)
 
 const styles = StyleSheet.create({
   both: { gap: space.md },
-  sideBySide: { flexDirection: "row", alignItems: "flex-start" },
-  pictureBeside: { flex: 1 },
-  sourcesBeside: { width: "42%", minWidth: 230 },
+  sideBySide: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start" },
+  pictureBeside: { flexGrow: 3, flexBasis: 200 },
+  sourcesBeside: { flexGrow: 1, flexBasis: 230 },
 });

@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { Label } from "../../components/Label";
+import { DENSE_FONT_SCALE, Label } from "../../components/Label";
 import { useHealth } from "./hooks";
 
-const MOST_FONT_SCALE = 1.25;
 /** The width that the line needs up to the end of each part. */
 const PART_ENDS = [0, 160, 208, 272];
 
 /** As many whole figures as fit in `room`. Trouble takes their place, so that it is never cut off. */
 export function HealthLine({ room }: { room: number }) {
-  const scale = Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+  const scale = Math.min(useWindowDimensions().fontScale, DENSE_FONT_SCALE);
   const { t } = useTranslation();
   const { texts, figures, words, color, verdict, atFault, troubles } = useHealth();
   const hasTrouble = troubles.length > 0;
@@ -28,7 +27,7 @@ export function HealthLine({ room }: { room: number }) {
       size="caption"
       tabular
       numberOfLines={1}
-      maxFontSizeMultiplier={MOST_FONT_SCALE}
+      dense
       strong={hasTrouble}
       color={hasTrouble ? color : "quiet"}
       style={styles.line}

@@ -19,10 +19,10 @@ export function HealthSheet({ onClose }: { onClose: () => void }) {
     <View style={styles.figures}>
       {names.map((name) => (
         <View key={name} accessible style={styles.figure}>
-          <Label size="row" strong tabular>
+          <Label dense size="row" strong tabular>
             {texts[name]}
           </Label>
-          <Label size="caption" color="quiet">
+          <Label dense size="caption" color="quiet">
             {t(`health.figure.${name}`)}
           </Label>
         </View>

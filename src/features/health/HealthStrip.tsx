@@ -18,7 +18,7 @@ const COLUMNS = [
 ] as const;
 /** From these widths on there is room for a chart, for words under it, and for wider gaps. */
 const ROOM = { chart: 290, words: 370, air: 400 };
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.2 };
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, dense: true };
 
 /** The chart and four figures. Its columns are fixed, so trouble changes words and colours but moves nothing. */
 export function HealthStrip() {
@@ -66,7 +66,7 @@ export function HealthStrip() {
               strong
               tabular
               color={atFault === name ? color : "ink"}
-              style={{ width }}
+              style={[styles.figure, { width }]}
             >
               {texts[name]}
             </Label>
@@ -78,7 +78,7 @@ export function HealthStrip() {
           <View style={lineStyle}>
             {hasChart && <View style={styles.lead}>{wordsFit && status}</View>}
             {COLUMNS.map(({ name, width }) => (
-              <Label key={name} {...ONE_LINE} size="caption" color="quiet" style={{ width }}>
+              <Label key={name} {...ONE_LINE} size="caption" color="quiet" style={[styles.figure, { width }]}>
                 {t(`health.figure.${name}`)}
               </Label>
             ))}
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   room: { alignSelf: "stretch", alignItems: "center" },
   strip: { width: "100%", maxWidth: 410, justifyContent: "center", gap: 1, overflow: "hidden" },
   line: { flexDirection: "row", alignItems: "center" },
+  figure: { paddingRight: space.xs },
   airy: { gap: 6 },
   lead: { flex: 1, marginRight: space.lg },
   status: { flexDirection: "row", alignItems: "center", gap: space.xs },

@@ -18,7 +18,7 @@ export const TRACK = {
   left: space.md,
   right: space.lg + TOUCH_SIZE + space.md,
 };
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+const ONE_LINE = { numberOfLines: 1, dense: true };
 
 export const ChannelRow = memo(function ChannelRow({ name }: { name: string }) {
   const { t } = useTranslation();

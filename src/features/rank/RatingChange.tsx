@@ -5,7 +5,7 @@ import { useFormats } from "../../i18n/formats";
 export function RatingChange({ change }: { change: number }) {
   const { number } = useFormats();
   return (
-    <Label strong tabular color={change > 0 ? "healthy" : "quiet"}>
+    <Label dense strong tabular color={change > 0 ? "healthy" : "quiet"}>
       {`${change > 0 ? "+" : "−"}${number(Math.abs(change))}`}
     </Label>
   );

@@ -21,12 +21,12 @@ function Figure({ value, caption, size = "title", children }: FigureProps) {
   return (
     <View accessible style={styles.figure}>
       <View style={styles.value}>
-        <Label size={size} tabular>
+        <Label dense size={size} tabular>
           {value}
         </Label>
         {children}
       </View>
-      <Label size="caption" color="quiet">
+      <Label dense size="caption" color="quiet">
         {caption}
       </Label>
     </View>

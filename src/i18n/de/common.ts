@@ -1,13 +1,10 @@
 import type { common as english } from "../en/common";
 
 export const common: typeof english = {
-  add: "Hinzufügen",
   addInSettings: "In den Einstellungen hinzufügen",
   cancel: "Abbrechen",
   close: "Schließen",
-  delete: "Löschen",
   dismiss: "Ausblenden",
-  done: "Fertig",
   paste: "Einfügen",
   retry: "Erneut versuchen",
   save: "Speichern",

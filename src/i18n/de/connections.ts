@@ -6,6 +6,7 @@ const CONNECT_INFO = `${SERVER_SETTINGS} → Verbindungsinformationen anzeigen`;
 export const connections: typeof english = {
   title: "Mit OBS verbinden",
   saved: "Gespeichert",
+  obsStatus: "OBS: {{status}}",
   status: {
     idle: "Nicht verbunden",
     connecting: "Verbinde …",

@@ -1,11 +1,8 @@
 export const common = {
-  add: "Add",
   addInSettings: "Add one in Settings",
   cancel: "Cancel",
   close: "Close",
-  delete: "Delete",
   dismiss: "Dismiss",
-  done: "Done",
   paste: "Paste",
   retry: "Try again",
   save: "Save",

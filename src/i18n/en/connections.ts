@@ -4,6 +4,7 @@ const CONNECT_INFO = `${SERVER_SETTINGS} → Show Connect Info`;
 export const connections = {
   title: "Connect to OBS",
   saved: "Saved",
+  obsStatus: "OBS: {{status}}",
   status: {
     idle: "Not connected",
     connecting: "Connecting…",

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Page } from "../../components/Page";
 import { ToastHost } from "../../components/ToastHost";
@@ -7,7 +8,7 @@ export function ListPage({ children }: { children: ReactNode }) {
   return (
     <>
       <Page fixed>{children}</Page>
-      <ToastHost place="aboveFooter" />
+      {useIsFocused() && <ToastHost place="aboveFooter" />}
     </>
   );
 }

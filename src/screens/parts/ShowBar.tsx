@@ -6,7 +6,7 @@ import { DISABLED_OPACITY, radius, space, themedStyles } from "../../app/theme";
 import { Label } from "../../components/Label";
 import { Tappable } from "../../components/Tappable";
 import { HealthLine } from "../../features/health";
-import { useLink, useObsReady } from "../../features/obs";
+import { useLink } from "../../features/obs";
 import { LiveClock } from "../../features/outputs";
 import { LivePicture } from "../../features/pictures";
 import { SceneTag, useScenesState } from "../../features/scenes";
@@ -23,7 +23,8 @@ export function ShowBar() {
   const { isTablet } = useFormFactor();
   const program = useScenesState((state) => state.program);
   const [{ width }, onLayout] = useSize();
-  const isReady = useObsReady();
+  const status = useLink((link) => link.status);
+  const isReady = status === "ready";
   if (!useLink(({ loaded }) => loaded) || program === null) return null;
   return (
     <SafeAreaView edges={["left", "right"]} style={styles.backing}>
@@ -36,16 +37,22 @@ export function ShowBar() {
           <LivePicture source={program} kind="thumbnail" width={PICTURE_WIDTH} />
         </View>
         <View onLayout={onLayout} style={styles.texts}>
-          <View style={[styles.line, !isReady && styles.stale]}>
-            <Label strong numberOfLines={1} style={styles.texts}>
+          <View style={styles.line}>
+            <Label dense strong color={isReady ? "ink" : "quiet"} numberOfLines={1} style={styles.texts}>
               {program}
             </Label>
-            <Label size="caption" strong tabular>
+            <Label dense size="caption" strong tabular>
               <LiveClock />
             </Label>
-            <SceneTag mark="program" />
+            {isReady && <SceneTag mark="program" />}
           </View>
-          <HealthLine room={width} />
+          {isReady ? (
+            <HealthLine room={width} />
+          ) : (
+            <Label dense strong size="caption" color="warning" numberOfLines={1}>
+              {t("connections.obsStatus", { status: t(`connections.status.${status}`) })}
+            </Label>
+          )}
         </View>
       </Tappable>
     </SafeAreaView>

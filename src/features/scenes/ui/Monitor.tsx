@@ -64,14 +64,7 @@ export function Monitor({ source, side, caveat, aspect: ownAspect, onAspect, tes
       {caveat ? (
         <View style={styles.caveat}>
           <Icon name="warning" color="onAccent" size={15} />
-          <Label
-            size="caption"
-            strong
-            color="onAccent"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.2}
-            style={styles.caveatText}
-          >
+          <Label size="caption" strong color="onAccent" numberOfLines={2} dense style={styles.caveatText}>
             {caveat}
           </Label>
         </View>

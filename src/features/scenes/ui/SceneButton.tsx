@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { useColors } from "../../../app/theme";
+import { DENSE_FONT_SCALE } from "../../../components/Label";
 import { Tappable } from "../../../components/Tappable";
 import { useCore } from "../../../shared/core";
 import { useObsReady } from "../../obs";
@@ -31,6 +32,7 @@ export function SceneButton({ name, ring, onOpen, children, ...rest }: SceneButt
   const { pick } = useScenes();
   const { expectTap } = usePictures();
   const mark = useSceneMark(name);
+  const textScale = Math.min(useWindowDimensions().fontScale, DENSE_FONT_SCALE);
 
   function open() {
     haptic("strong");
@@ -62,7 +64,7 @@ export function SceneButton({ name, ring, onOpen, children, ...rest }: SceneButt
             },
           ]}
         >
-          <SceneTag mark={mark} iconOnly={ring.width < WORDED_FROM_WIDTH} />
+          <SceneTag mark={mark} iconOnly={ring.width < WORDED_FROM_WIDTH * textScale} />
         </View>
       )}
     </Tappable>

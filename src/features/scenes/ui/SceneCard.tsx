@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, typeScale } from "../../../app/theme";
-import { Label, MAX_FONT_SCALE } from "../../../components/Label";
+import { DENSE_FONT_SCALE, Label } from "../../../components/Label";
 import { LivePicture } from "../../pictures";
 import { SceneButton } from "./SceneButton";
 
@@ -14,7 +14,7 @@ export function sceneCardHeight(width: number, aspect: number, fontScale: number
   return (
     Math.round(width / aspect) +
     NAME_GAP +
-    Math.ceil(typeScale[nameSize(width)].lineHeight * Math.min(fontScale, MAX_FONT_SCALE))
+    Math.ceil(typeScale[nameSize(width)].lineHeight * Math.min(fontScale, DENSE_FONT_SCALE))
   );
 }
 
@@ -39,7 +39,7 @@ export const SceneCard = memo(function SceneCard({ name, width, aspect, isInView
       <View style={[styles.picture, { height }]}>
         <LivePicture source={name} kind="thumbnail" width={width} isInView={isInView} fit="cover" />
       </View>
-      <Label size={nameSize(width)} strong numberOfLines={1} ellipsizeMode="middle">
+      <Label dense size={nameSize(width)} strong numberOfLines={1} ellipsizeMode="middle">
         {name}
       </Label>
     </SceneButton>

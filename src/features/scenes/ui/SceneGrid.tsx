@@ -9,6 +9,9 @@ import { SceneCard, sceneCardHeight } from "./SceneCard";
 
 export const ROW_GAP = 8;
 
+export const useCardAspect = (cropped?: boolean) =>
+  useScenesState(({ aspect }) => (cropped ? Math.max(1, aspect) : aspect));
+
 interface SceneGridProps {
   names: string[];
   cardWidth: number;
@@ -24,7 +27,7 @@ interface SceneGridProps {
 
 /** Scrolling scene cards, of which only those in view cost screenshots. */
 export function SceneGrid({ names, cardWidth, across, sideways, cropped, inset, onOpen }: SceneGridProps) {
-  const aspect = useScenesState((state) => (cropped ? Math.max(1, state.aspect) : state.aspect));
+  const aspect = useCardAspect(cropped);
   const { scrollProps, shows } = useScrollWindow(sideways);
   const rowHeight = sceneCardHeight(cardWidth, aspect, useWindowDimensions().fontScale) + ROW_GAP;
   const length = sideways ? cardWidth + CARD_GAP : rowHeight;

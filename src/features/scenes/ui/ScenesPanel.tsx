@@ -12,7 +12,7 @@ import { useObsReady } from "../../obs";
 import { useSceneNames, useScenes, useScenesState } from "../hooks";
 import { cardWidthFor, columnsFor, overviewColumns, searchNames } from "../sceneList";
 import { sceneCardHeight } from "./SceneCard";
-import { ROW_GAP, SceneGrid } from "./SceneGrid";
+import { ROW_GAP, SceneGrid, useCardAspect } from "./SceneGrid";
 import { SceneOptionsSheet } from "./SceneOptionsSheet";
 
 /** On a shelf the next cards peek in, which shows that it scrolls. */
@@ -64,7 +64,8 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
   const [typed, setTyped] = useState<string | null>(null);
   const [hasOptionsOpen, setOptionsOpen] = useState(false);
   const { cardSize } = useStore(useScenes().view);
-  const aspect = useScenesState((state) => state.aspect);
+  const isSmall = cardSize === "small";
+  const aspect = useCardAspect(isSmall);
   const { all, listed, hidden } = useSceneNames();
   const query = typed?.trim();
   // A search also finds hidden scenes, which is the quick way to one.
@@ -75,9 +76,7 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
       (height - PANEL_HEADER_HEIGHT + space.xs) / (sceneCardHeight(cardWidth, aspect, fontScale) + ROW_GAP),
     );
   const columns =
-    cardSize === "small" && !inline
-      ? overviewColumns(room, aspect, rowsInView)
-      : columnsFor(room, cardSize, aspect);
+    isSmall && !inline ? overviewColumns(room, aspect, rowsInView) : columnsFor(room, cardSize, aspect);
 
   return (
     <View onLayout={onLayout} style={!inline && styles.fill}>
@@ -118,6 +117,7 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
           cardWidth={cardWidthFor(room, columns)}
           across={inline ? Math.min(SHELF_ROWS, columns) : columns}
           sideways={inline}
+          cropped={isSmall}
           inset={space.md}
           onOpen={onOpen}
         />

@@ -23,7 +23,7 @@ export function StudioModeSwitch({ compact }: { compact?: boolean }) {
     >
       <Icon name={isOn ? "copy" : "copy-outline"} color={ink} />
       {!compact && (
-        <Label strong color={ink} maxFontSizeMultiplier={1.2}>
+        <Label strong color={ink} dense>
           {t("scenes.studioMode")}
         </Label>
       )}

@@ -33,11 +33,18 @@ export function TransitionButton({ wide, brief, style }: TransitionButtonProps) 
       style={[styles.button, wide && styles.wide, style]}
     >
       <Icon name="arrow-forward" color="onAccent" size={wide ? 22 : 30} />
-      <Label size="title" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Label size="title" color="onAccent" numberOfLines={1} dense>
         {t("scenes.transition")}
       </Label>
       {!brief && (
-        <Label size="caption" color="onAccent" centered numberOfLines={wide ? 1 : 2} style={styles.detail}>
+        <Label
+          dense
+          size="caption"
+          color="onAccent"
+          centered
+          numberOfLines={wide ? 1 : 2}
+          style={styles.detail}
+        >
           {detail}
         </Label>
       )}
@@ -50,10 +57,16 @@ const useStyles = themedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
-    padding: space.sm,
+    padding: space.xs,
     borderRadius: radius.hero,
     backgroundColor: colors.accent,
   },
-  wide: { flexDirection: "row", gap: space.sm, minHeight: 52, borderRadius: radius.panel },
+  wide: {
+    flexDirection: "row",
+    gap: space.sm,
+    minHeight: 52,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.panel,
+  },
   detail: { flexShrink: 1 },
 }));

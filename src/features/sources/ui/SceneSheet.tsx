@@ -6,6 +6,7 @@ import { Button } from "../../../components/Button";
 import { Panel } from "../../../components/Panel";
 import { Sheet } from "../../../components/Sheet";
 import { useFormFactor } from "../../../shared/formFactor";
+import { useSize } from "../../../shared/useSize";
 import { useObsReady } from "../../obs";
 import { Monitor, useScenes, useScenesState } from "../../scenes";
 import { SourceList } from "./SourceList";
@@ -21,7 +22,10 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
   const studioMode = useScenesState((state) => state.studioMode);
   const isOnProgram = useScenesState((state) => state.program === scene);
   const hasNowhereToGo = isOnProgram && !studioMode;
-  const pictureStyle = isLandscape ? styles.fill : styles.wide;
+  const aspect = useScenesState((state) => state.aspect);
+  const [room, onLayout] = useSize();
+  const width = Math.min(room.width, room.height * aspect);
+  const pictureStyle = [styles.picture, { width, height: width / aspect }];
   const isGone = useScenesState((state) => !state.scenes.some(({ name }) => name === scene));
 
   useEffect(() => {
@@ -37,11 +41,13 @@ export function SceneSheet({ scene: openedAs, onClose }: { scene: string; onClos
     >
       <View style={[styles.content, isLandscape && styles.sideBySide]}>
         <View style={[styles.stage, isLandscape && styles.fill]}>
-          {isOnProgram ? (
-            <StageMonitor side="program" testID="scene-picture" style={pictureStyle} />
-          ) : (
-            <Monitor source={scene} testID="scene-picture" style={pictureStyle} />
-          )}
+          <View onLayout={onLayout} style={[styles.pictureRoom, isLandscape ? styles.fill : styles.wide]}>
+            {isOnProgram ? (
+              <StageMonitor side="program" testID="scene-picture" style={pictureStyle} />
+            ) : (
+              <Monitor source={scene} testID="scene-picture" style={pictureStyle} />
+            )}
+          </View>
           <Button
             kind={hasNowhereToGo ? "secondary" : "primary"}
             label={t(studioMode ? "scenes.sheet.preview" : "scenes.sheet.air")}
@@ -64,6 +70,8 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: space.md, padding: space.md },
   sideBySide: { flexDirection: "row" },
   stage: { gap: space.md },
+  pictureRoom: { alignItems: "center", justifyContent: "center" },
+  picture: { position: "absolute" },
   fill: { flex: 1 },
   wide: { aspectRatio: 16 / 9 },
   list: { paddingTop: 10 },

@@ -98,11 +98,11 @@ export const SourceRow = memo(function SourceRow({
       <Tappable {...(opensUp ? expand : inspect)} accessibilityHint={note.text} style={styles.body}>
         {!isDraggable && !opensUp && icon}
         <View style={styles.texts}>
-          <Label strong color={isOnAir ? "ink" : "quiet"} numberOfLines={note.text ? 1 : 2}>
+          <Label dense={narrow} strong color={isOnAir ? "ink" : "quiet"} numberOfLines={note.text ? 1 : 2}>
             {row.name}
           </Label>
           {note.text ? (
-            <Label size="caption" color={note.color} numberOfLines={1}>
+            <Label dense size="caption" color={note.color} numberOfLines={1}>
               {note.text}
             </Label>
           ) : null}

@@ -40,7 +40,7 @@ export function SourcesPanel({ onShowAll, narrow }: SourcesPanelProps) {
       <PanelHeader title={t("sources.title")} detail={scene}>
         {!narrow && (
           <Tappable label={t("sources.allPins")} onPress={() => setPinsOpen(true)} style={styles.allPins}>
-            <Label strong color="accent" maxFontSizeMultiplier={1.2}>
+            <Label strong color="accent" dense>
               {t("sources.allPinsBrief")}
             </Label>
           </Tappable>
