@@ -6,7 +6,7 @@ import { startPush } from "../../src/features/push";
 import { createTranslator } from "../../src/i18n/translator";
 import { openAccountDevice } from "../support/app/account";
 import { startServer } from "../support/server";
-import { wrongCode } from "../support/server/people";
+import { newAddress, wrongCode } from "../support/server/people";
 import { eventually } from "../support/waiting";
 
 let server;
@@ -89,6 +89,24 @@ test("signing out ends this device's sign-in at the server, and no other's", asy
   expect(statusOf(await phone.restart())).toBe("signedOut");
   await tablet.settings.refresh();
   expect(statusOf(tablet)).toBe("signedIn");
+});
+
+test.each([
+  ["the network is back", (phone) => phone.setOnline(true)],
+  ["the app next starts", ({ storage, secrets }) => openAccountDevice(server, { storage, secrets })],
+])("a sign-out made offline reaches the server once %s", async (_when, comeBack) => {
+  const keychain = new Map();
+  const phone = await openAccountDevice(server, { secrets: createMemoryStore(keychain) });
+  await phone.signIn(newAddress());
+  const token = await phone.secrets.get("account.token");
+  const statusAtServer = async () => (await server.request("GET", "/me", { token })).status;
+  phone.setOnline(false);
+  phone.account.signOut();
+  expect([statusOf(phone), await statusAtServer()]).toEqual(["signedOut", 200]);
+
+  await comeBack(phone);
+  await eventually(statusAtServer).toBe(401);
+  await eventually(() => [...keychain.values()].join()).not.toContain(token);
 });
 
 test("deleting the account needs the server, then clears this device and signs out the others", async () => {

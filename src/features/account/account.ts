@@ -10,11 +10,12 @@ import {
   type SignInIntent,
 } from "@scenelamp/contract/client";
 import { serverFrameSchema } from "@scenelamp/contract/socket";
-import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { Core } from "../../shared/core";
 import type { Readable } from "../../shared/device";
 import { openCredentials } from "./credentials";
+import { openRevocations } from "./revocations";
 import type { AccountServices, Backend } from "./services";
 
 export type AccountState =
@@ -47,6 +48,7 @@ const NO_BACKEND: Backend = {
 export async function createAccount(needs: Core & AccountServices): Promise<Account> {
   const { api: server, dial, websiteUrl } = needs.backend ?? NO_BACKEND;
   const credentials = await openCredentials(needs);
+  const revocations = await openRevocations(needs, server);
   const socket = createServerSocket(dial, lapse);
   let token = needs.backend && credentials.token;
   /** A code works once, so the token that it bought is kept in case the rest of the sign-in fails. */
@@ -124,11 +126,13 @@ export async function createAccount(needs: Core & AccountServices): Promise<Acco
   );
   onWake(socket.wake);
   onWake(readProfile);
+  onWake(revocations.retry);
   needs.onDispose(() => {
     token = null;
     socket.close();
   });
   if (token) socket.open(token);
+  revocations.retry();
 
   return {
     store,
@@ -141,8 +145,7 @@ export async function createAccount(needs: Core & AccountServices): Promise<Acco
       await server.request(routes.requestCode(email, intent, language));
     },
     signOut() {
-      // Signing out works offline too. The server then lets the forgotten token expire.
-      request(routes.signOut()).catch(() => undefined);
+      if (token) revocations.revoke(token);
       forget();
     },
     async deleteAccount() {

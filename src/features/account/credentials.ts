@@ -2,6 +2,7 @@ import { accountSchema, type Account as Profile } from "@scenelamp/contract/acco
 import { z } from "zod";
 import type { Core } from "../../shared/core";
 import type { DeviceServices } from "../../shared/device";
+import { readSecret } from "../../shared/keychain";
 import { openRecord, writeRecord, type RecordFormat } from "../../shared/storedRecord";
 
 const TOKEN_KEY = "account.token";
@@ -26,8 +27,7 @@ export async function openCredentials(core: Core) {
   return {
     profile,
     // The iOS keychain outlives the app, so a token without a profile is from an earlier install.
-    // A keychain that cannot be read costs a new sign-in, and must not keep the app from starting.
-    token: profile && (await core.secrets.get(TOKEN_KEY).catch(() => null)),
+    token: profile && (await readSecret(core.secrets, TOKEN_KEY)),
     keepProfile: (changed: Profile | null) => record.setState({ profile: changed }),
     keepToken: (token: string) => core.secrets.set(TOKEN_KEY, token),
     dropToken: () => void core.secrets.remove(TOKEN_KEY).catch(() => undefined),
