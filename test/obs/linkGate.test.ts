@@ -44,6 +44,24 @@ test("a real removal, and a tap made just after it, go through once OBS is quiet
   expect([seen.removals, await outcome]).toEqual([1, "done"]);
 });
 
+test("of the taps that a long run of removals holds back, only a recent one is sent", async () => {
+  const { pc, tap, status } = await connectedRig();
+  async function removeScenesFor(seconds) {
+    for (let scene = 0; scene < seconds * 5; scene++) {
+      pc.emit("SceneRemoved");
+      await pass(200);
+    }
+  }
+  await removeScenesFor(1);
+  const early = tap();
+  await removeScenesFor(1);
+  const late = tap();
+  await removeScenesFor(4);
+  await pass(500);
+  expect([await early, await late, status()]).toEqual(["LinkInterrupted", "done", "ready"]);
+  expect(pc.sent.filter((type) => type === "SetCurrentProgramScene")).toHaveLength(1);
+});
+
 test("a script that keeps removing items does not lock the remote out", async () => {
   const { pc, tap } = await connectedRig();
   pc.emit("SceneItemRemoved");
