@@ -2,7 +2,14 @@ import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Core } from "./core";
 import type { KeyValueStore } from "./device";
+import type { Toast } from "./toasts";
 import { createWishes } from "./wishes";
+
+export const STORAGE_FAILED: Toast = {
+  tone: "error",
+  topic: "storage",
+  text: (t) => t("common.storageFailed"),
+};
 
 export interface RecordFormat<Value extends object> {
   key: string;
@@ -50,8 +57,7 @@ export async function openRecord<Value extends object>(
   const store = createStore<Value>(() => stored);
   const saves = createWishes<Value>({
     send: (_key, value) => writeRecord(home.storage, format, value),
-    onRefused: () =>
-      home.toasts.show({ tone: "error", topic: "storage", text: (t) => t("common.storageFailed") }),
+    onRefused: () => home.toasts.show(STORAGE_FAILED),
   });
   store.subscribe((value) => void saves.wish(format.key, value));
   return store;

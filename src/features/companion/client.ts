@@ -13,7 +13,7 @@ import {
 } from "@scenelamp/contract/companion";
 import axios, { type AxiosRequestConfig } from "axios";
 import { z } from "zod";
-import type { LanAddress } from "../../shared/lan/address";
+import { formatAddress, type LanAddress } from "../../shared/lan/address";
 import { CompanionFailure } from "./failure";
 
 const TIMEOUT_MS = 6000;
@@ -33,15 +33,11 @@ export interface CompanionClient {
   post(path: string, body: object): Promise<unknown>;
 }
 
-export function lanCompanion(
-  { host, port }: LanAddress,
-  secret?: string,
-  timeout = TIMEOUT_MS,
-): CompanionClient {
+export function lanCompanion(address: LanAddress, secret?: string, timeout = TIMEOUT_MS): CompanionClient {
   async function call<Answer>(schema: z.ZodType<Answer>, request: AxiosRequestConfig) {
     const { status, data: body } = await axios
       .request<unknown>({
-        baseURL: `http://${host}:${port}`,
+        baseURL: `http://${formatAddress(address)}`,
         headers: secret ? { Authorization: `Bearer ${secret}` } : {},
         timeout,
         proxy: false,

@@ -1,3 +1,4 @@
+import { fileNameOf } from "@scenelamp/contract/wording";
 import type { Core } from "../../shared/core";
 import type { CompanionClient } from "./client";
 import { reasonOf } from "./failure";
@@ -25,7 +26,7 @@ export function createCommands(core: Core, link: PcLink) {
   }
 
   async function playSound({ pcFilePath }: { pcFilePath: string }) {
-    const worked = await run((client) => client.playSound(pcFilePath), pcFilePath.split(/[\\/]/).pop());
+    const worked = await run((client) => client.playSound(pcFilePath), fileNameOf(pcFilePath));
     if (worked && !link.readings.getState().latest?.soundsPlaying) void link.refresh();
     return worked;
   }

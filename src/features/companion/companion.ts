@@ -1,5 +1,6 @@
 import { COMPANION_PORT, type SoundQuery } from "@scenelamp/contract/companion";
 import type { Readable } from "../../shared/device";
+import { attempt } from "../../shared/lan/attempt";
 import type { LanServices } from "../../shared/lan/services";
 import type { Search } from "../../shared/lan/sweep";
 import type { Settings } from "../settings";
@@ -36,11 +37,8 @@ export async function createCompanion(
 
   /** What the companion at an address calls its PC, or null if none answers there. */
   async function nameOf(host: string, port = COMPANION_PORT) {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), HELLO_TIMEOUT_MS);
-    const pc = await search.probe({ host, port }, deadline.signal).catch(() => null);
-    clearTimeout(timer);
-    return pc?.name ?? null;
+    const { answer } = await attempt(HELLO_TIMEOUT_MS, (signal) => search.probe({ host, port }, signal));
+    return answer?.name ?? null;
   }
 
   return {

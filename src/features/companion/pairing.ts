@@ -1,7 +1,8 @@
 import type { PairingRequest } from "@scenelamp/contract/companion";
 import type { Core } from "../../shared/core";
+import { readSecret } from "../../shared/keychain";
 import type { LanAddress } from "../../shared/lan/address";
-import { openRecord } from "../../shared/storedRecord";
+import { openRecord, STORAGE_FAILED } from "../../shared/storedRecord";
 import type { CompanionClient } from "./client";
 import { dropPairing, keepPairing, PC_RECORD, SECRET_KEY, type Pc } from "./pairedPc";
 import type { PcLink } from "./pcLink";
@@ -36,13 +37,12 @@ export async function restorePairing(needs: Core & CompanionServices, link: PcLi
       await dropPairing(needs);
       switchTo(null, null);
     } catch {
-      needs.toasts.show({ tone: "error", topic: "storage", text: (t) => t("common.storageFailed") });
+      needs.toasts.show(STORAGE_FAILED);
     }
   }
 
   const { pc } = (await openRecord(needs, PC_RECORD)).getState();
-  // A keychain that cannot be read must not keep the app from controlling OBS.
-  const secret = pc && (await secrets.get(SECRET_KEY).catch(() => null));
+  const secret = pc && (await readSecret(secrets, SECRET_KEY));
   link.attach(pc, pc && secret ? companionAt(pc, secret) : null);
 
   return { pair, unpair };

@@ -1,4 +1,6 @@
 import type { Core } from "../../shared/core";
+import { readSecret } from "../../shared/keychain";
+import { STORAGE_FAILED } from "../../shared/storedRecord";
 
 export function percentDecoded(text: string) {
   try {
@@ -15,11 +17,9 @@ export const spellingsOf = (typed: string) => [
 
 export function createPasswordVault({ secrets, toasts }: Pick<Core, "secrets" | "toasts">) {
   const keyOf = (id: string) => `obs-password.${id}`;
-  const reportFailure = () =>
-    toasts.show({ tone: "error", topic: "storage", text: (t) => t("common.storageFailed") });
+  const reportFailure = () => toasts.show(STORAGE_FAILED);
   return {
-    // A keychain that cannot be read, as after restoring a backup, ends in OBS asking for the password.
-    read: async (id: string) => (await secrets.get(keyOf(id)).catch(() => null)) ?? "",
+    read: async (id: string) => (await readSecret(secrets, keyOf(id))) ?? "",
     write: (id: string, password: string) =>
       (password ? secrets.set(keyOf(id), password) : secrets.remove(keyOf(id))).catch(reportFailure),
   };

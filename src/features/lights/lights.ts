@@ -3,8 +3,9 @@ import { createStore } from "zustand/vanilla";
 import type { Phrase } from "../../i18n/translator";
 import type { Core } from "../../shared/core";
 import type { Readable } from "../../shared/device";
+import { readSecret } from "../../shared/keychain";
 import type { LanServices } from "../../shared/lan/services";
-import { openRecord } from "../../shared/storedRecord";
+import { openRecord, STORAGE_FAILED } from "../../shared/storedRecord";
 import {
   BridgeError,
   problemOf,
@@ -41,7 +42,7 @@ export async function openLights(needs: Core & LanServices, bridges: LightBridge
   let changesMade = 0;
 
   async function resume(bridge: Bridge | null) {
-    const key = bridge && (await secrets.get(secretNameOf(bridge)).catch(() => null));
+    const key = bridge && (await readSecret(secrets, secretNameOf(bridge)));
     return bridge && key ? bridges.open(bridge, key) : keyless();
   }
 
@@ -109,7 +110,8 @@ export async function openLights(needs: Core & LanServices, bridges: LightBridge
     session = next;
     saved.setState(isSame ? { bridge } : { ...SAVED_LIGHTS.initial, bridge });
     store.setState({ problem: null });
-    if (former && !isSame) await secrets.remove(secretNameOf(former));
+    if (former && !isSame)
+      await secrets.remove(secretNameOf(former)).catch(() => toasts.show(STORAGE_FAILED));
     if (bridge) await refresh();
   }
 

@@ -1,3 +1,4 @@
+import { fileNameOf } from "@scenelamp/contract/wording";
 import { createStore } from "zustand/vanilla";
 import type { Toast, Toasts } from "../../shared/toasts";
 import { until } from "../../shared/waiting";
@@ -11,7 +12,7 @@ export function createReplaySaver(obs: ObsLink, toasts: Toasts) {
   const tell = (toast: Toast) => toasts.show({ ...toast, topic: "replay" });
 
   obs.on("ReplayBufferSaved", ({ savedReplayPath }) => {
-    const file = savedReplayPath.split(/[\\/]/).at(-1);
+    const file = fileNameOf(savedReplayPath);
     savedCount.setState((count) => count + 1);
     tell({ tone: "success", text: (t) => t("outputs.replay.saved", { file }) });
   });

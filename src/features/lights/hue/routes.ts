@@ -6,6 +6,7 @@ import {
   type RelayRequest,
 } from "@scenelamp/contract/hue";
 import { formatAddress, type LanAddress } from "../../../shared/lan/address";
+import { attempt } from "../../../shared/lan/attempt";
 import { BridgeError } from "../bridges";
 import type { Reply } from "./answers";
 
@@ -22,25 +23,16 @@ export type Route = (call: BridgeCall) => Promise<Reply>;
 export function directRoute(address: LanAddress, signal?: AbortSignal): Route {
   return async (call) => {
     const { path, ...request } = httpRequestOf(call);
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    const timer = setTimeout(abort, BRIDGE_TIMEOUT_MS);
-    signal?.addEventListener("abort", abort);
-    try {
-      const response = await fetch(`http://${formatAddress(address)}${path}`, {
-        ...request,
-        redirect: "manual",
-        signal: controller.signal,
-      });
-      const text = await response.text();
-      if (!response.headers.get("location")?.startsWith("https:")) return { status: response.status, text };
-    } catch {
-      // The cause is dropped, since it may quote the address with the key in it.
-      throw new BridgeError("unreachable");
-    } finally {
-      clearTimeout(timer);
-    }
-    throw new BridgeError("needsCompanion");
+    const exchange = async (stop: AbortSignal) => {
+      const url = `http://${formatAddress(address)}${path}`;
+      const response = await fetch(url, { ...request, redirect: "manual", signal: stop });
+      return { response, text: await response.text() };
+    };
+    const { answer } = await attempt(BRIDGE_TIMEOUT_MS, exchange, signal);
+    if (!answer) throw new BridgeError("unreachable");
+    const { response, text } = answer;
+    if (response.headers.get("location")?.startsWith("https:")) throw new BridgeError("needsCompanion");
+    return { status: response.status, text };
   };
 }
 
