@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { openSession } from "../../src/features/demo/studio/session";
 import { createStudio } from "../../src/features/demo/studio/studio";
+import { ObsRefusal, ObsStatus } from "../../src/features/obs";
 import { sleep } from "../../src/shared/waiting";
 import { createTestCore } from "../support/app/core";
 import { connectRemote } from "../support/app/remote";
@@ -19,12 +20,14 @@ async function start(takes = () => 10) {
     createStudio({ collections: testCollections({ scenes: 60 }), canvas: TEST_CANVAS, fps: 30, kbps: 0 }),
   );
   const log = { shots: [], inFlight: 0, mostInFlight: 0 };
+  const refused = new Set();
   async function call(type, data) {
     if (type !== "GetSourceScreenshot") return session.call(type, data);
     log.shots.push(data);
     log.mostInFlight = Math.max(log.mostInFlight, ++log.inFlight);
     await sleep(takes(data.sourceName));
     log.inFlight--;
+    if (refused.has(data.sourceName)) throw new ObsRefusal(ObsStatus.notFound);
     await session.call(type, data);
     return { imageData: `${data.sourceName} at ${data.imageWidth}` };
   }
@@ -33,6 +36,7 @@ async function start(takes = () => 10) {
   return {
     ...remote,
     log,
+    refused,
     uriOf,
     countOf: (source) => log.shots.filter(({ sourceName }) => sourceName === source).length,
   };
@@ -105,6 +109,17 @@ test("a source without a picture is marked so, and asked no more often than any 
   pictures.watch(thumbnail("Music"));
   await pass(3000);
   expect([uriOf("Music"), countOf("Music")]).toEqual([null, 2]);
+});
+
+test("a picture outlasts one refusal, as from an OBS that is quitting, and not two in a row", async () => {
+  const { pictures, uriOf, refused } = await start();
+  pictures.watch(thumbnail("Gameplay"));
+  await pass(100);
+  refused.add("Gameplay");
+  await pass(2000);
+  expect(uriOf("Gameplay")).toBe("Gameplay at 320");
+  await pass(2000);
+  expect(uriOf("Gameplay")).toBeNull();
 });
 
 test.each([

@@ -37,6 +37,12 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
     frames.setState(kept.size > FRAMES_KEPT ? withoutEntry(kept, oldest) : kept, true);
   }
 
+  /** A quitting OBS refuses a screenshot before the link drops, so one refusal does not blank a picture. */
+  function keepRefusal({ source, width }: Watch, askedAt: number) {
+    const last = frames.getState().get(source);
+    keep(source, { uri: last && !last.wasRefused ? last.uri : null, width, askedAt, wasRefused: true });
+  }
+
   async function shoot(watch: Watch) {
     const { source, width } = watch;
     const askedAt = Date.now();
@@ -53,7 +59,7 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
       keep(source, { uri: imageData, width, askedAt });
       if (isMonitor(watch)) monitorShotMs = Date.now() - askedAt;
     } catch (error) {
-      if (error instanceof ObsRefusal) keep(source, { uri: null, width, askedAt });
+      if (error instanceof ObsRefusal) keepRefusal(watch, askedAt);
       ignoreObsFailure(error);
     } finally {
       isShooting = false;

@@ -10,6 +10,7 @@ export interface Frame {
   uri: string | null;
   width: number;
   askedAt: number;
+  wasRefused?: boolean;
 }
 
 interface Shot extends Watch {
