@@ -69,4 +69,19 @@ test("a PC with a new address gets its password only once the user agrees", asyn
   await button(page, `Move to ${oldHost}`).tap();
   await expectConnected(page);
   expect(before.logins).toEqual([true, true]);
+
+  await test.step("scanning its new address asks too, and the pins come along", async () => {
+    await button(page, "Gameplay").tap();
+    await button(page, "Pin Webcam").tap();
+    await before.quit();
+    await after.restart();
+    await setDevOptions(page, { qrCode: `obsws://${newHost}:${after.port}/secret` });
+    await page.getByTestId("connection-title").tap();
+    await expect(rowOf(page, after)).toBeVisible();
+    await button(page, "Scan QR code").tap();
+    await button(page, "Show it a code").tap();
+    await button(page, `Move to ${newHost}`).tap();
+    await button(page, "Gameplay").tap();
+    await expect(button(page, "Unpin Webcam")).toBeVisible();
+  });
 });

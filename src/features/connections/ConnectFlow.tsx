@@ -5,19 +5,22 @@ import { space } from "../../app/theme";
 import { Button } from "../../components/Button";
 import { Group } from "../../components/Group";
 import type { FoundObs, Move } from "./discovery";
-import { BLANK_ENTRY, entryOf, type Entry } from "./entry";
+import { BLANK_ENTRY, entryOf, type Credentials, type Entry } from "./entry";
 import { EntryFields } from "./EntryFields";
 import { FailureNotice } from "./FailureNotice";
 import { FoundGroup } from "./FoundGroup";
 import { useConnectedId, useDiscovery, useSavedConnections } from "./hooks";
 import { MoveQuestion } from "./MoveOffer";
-import { savedAt, type ObsAddress } from "./savedConnections";
+import { savedAt, urlOf, type ObsAddress } from "./savedConnections";
 import { SavedGroup } from "./SavedGroup";
 import { ScanButton } from "./ScanButton";
 import { useConnecting, type Origin } from "./useConnecting";
 import { useEntryForm } from "./useEntryForm";
 
 const ORIGINS = ["saved", "found", "form"] as const;
+
+/** `typed` is what the form held, if it led to the question. */
+type Offer = Move & { typed?: Credentials };
 
 /** Every way to an OBS: saved, found on the network, scanned or typed. */
 export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
@@ -28,7 +31,8 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
   const { start, attemptFrom, clearFailure } = useConnecting(onConnected);
   const form = useEntryForm(BLANK_ENTRY, clearFailure);
   const passwordRef = useRef<TextInput>(null);
-  const [offered, setOffered] = useState<Move | null>(null);
+  const [offered, setOffered] = useState<Offer | null>(null);
+  const [declinedUrl, setDeclinedUrl] = useState<string | null>(null);
 
   function askForPassword(at: ObsAddress) {
     const { address, port } = entryOf({ address: at, password: "" });
@@ -48,9 +52,11 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
     askForPassword(address);
   }
 
-  function answerMove({ connection, to }: Move, isSamePc: boolean) {
+  function answerMove({ connection, to, typed }: Offer, isSamePc: boolean) {
     setOffered(null);
-    if (isSamePc) choose("found", to.address, connection.id);
+    if (!isSamePc) setDeclinedUrl(urlOf(to.address));
+    if (typed) start("form", { ...typed, movedId: isSamePc ? connection.id : undefined });
+    else if (isSamePc) choose("found", to.address, connection.id);
     else askForPassword(to.address);
   }
 
@@ -58,7 +64,12 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
     const credentials = form.read(scanned);
     if (!credentials) return;
     Keyboard.dismiss();
-    start("form", credentials);
+    const { move } = discovery;
+    const url = urlOf(credentials.address);
+    // Saved as a new connection, a PC that has only moved would lose its pins.
+    if (move && url === urlOf(move.to.address) && url !== declinedUrl)
+      setOffered({ ...move, typed: credentials });
+    else start("form", credentials);
   }
 
   // Wherever the attempt began, a refused password is put right in the form.
