@@ -18,6 +18,8 @@ import { useConnecting, type Origin } from "./useConnecting";
 import { useEntryForm } from "./useEntryForm";
 
 const ORIGINS = ["saved", "found", "form"] as const;
+/** iOS shows no modal while another is still fading out. */
+const SCANNER_CLOSING_MS = 600;
 
 /** `typed` is what the form held, if it led to the question. */
 type Offer = Move & { typed?: Credentials };
@@ -66,10 +68,9 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
     Keyboard.dismiss();
     const { move } = discovery;
     const url = urlOf(credentials.address);
+    if (!move || url !== urlOf(move.to.address) || url === declinedUrl) return start("form", credentials);
     // Saved as a new connection, a PC that has only moved would lose its pins.
-    if (move && url === urlOf(move.to.address) && url !== declinedUrl)
-      setOffered({ ...move, typed: credentials });
-    else start("form", credentials);
+    setTimeout(() => setOffered({ ...move, typed: credentials }), scanned ? SCANNER_CLOSING_MS : 0);
   }
 
   // Wherever the attempt began, a refused password is put right in the form.
