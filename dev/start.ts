@@ -2,10 +2,10 @@ import { mkdirSync } from "node:fs";
 import { execa } from "execa";
 import { startFakeObs } from "../test/support/obs/fake";
 import { DEV_FOLDER, publishSkiaEngine, runExpo } from "./expoCli";
+import { SAMPLE_OBS_PORT, SAMPLE_PAIRING_CODE } from "./samples";
 import { startDevServer } from "./server";
 
 const APP_PORT = 8081;
-const SAMPLE_OBS_PORT = 4456;
 
 /** The app is useful without either part, so one that cannot start is reported and left out. */
 function optional<Part>(name: string, starting: Promise<Part>) {
@@ -36,7 +36,7 @@ const addresses = [
   obs && `Sample OBS          ${obs.url}, listed under Connect`,
   server && `Website and server  ${server.url}`,
   server && `Sample account      ${server.sampleEmail}; its sign-in codes are printed here`,
-  "Sample companion    pairing code 123456",
+  `Sample companion    pairing code ${SAMPLE_PAIRING_CODE}`,
 ];
 console.log(`\nScenelamp\n  ${addresses.filter(Boolean).join("\n  ")}\n\nCtrl-C ends it all.\n`);
 

@@ -2,12 +2,12 @@ import App from "../../App";
 import { deviceServices } from "../../src/app/deviceServices";
 import type { Services } from "../../src/app/services";
 import { dialObs } from "../../src/features/obs";
+import { rankServices } from "../../src/features/rank";
 import { accountStandIns } from "./account";
 import { chatStandIns } from "./chat";
 import { companionStandIns } from "./companion";
 import { connectionStandIns } from "./connections";
 import { lightStandIns } from "./lights";
-import { rankStandIns } from "./rank";
 
 const device = deviceServices();
 const secretKey = (key: string) => `dev-keychain.${key}`;
@@ -26,7 +26,7 @@ const services: Services = {
   ...chatStandIns(),
   ...companionStandIns(),
   ...lightStandIns(),
-  ...rankStandIns(),
+  ...rankServices(),
 };
 
 export default function BrowserApp() {

@@ -6,9 +6,9 @@ import {
   type ConnectionServices,
   type QrScannerProps,
 } from "../../src/features/connections";
+import { SAMPLE_OBS_PORT } from "../samples";
 import { devOption } from "./options";
 
-const SAMPLE_OBS_PORT = 4456;
 const LOOPBACK = /^127(\.\d{1,3}){3}$/;
 
 const listOption = (name: string) => devOption(name)?.split(",").filter(Boolean);

@@ -1,15 +1,14 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { inspect } from "node:util";
 import { createApi, isSafeServer, routes } from "@scenelamp/contract/client";
 import { expect, onTestFinished, test } from "vitest";
 import { accountServices } from "../../src/features/account/services";
+import { listenOnLoopback } from "../support/loopback";
 
 async function serve(handle) {
-  const server = createServer(handle).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  onTestFinished(() => server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}`;
+  const { url, stop } = await listenOnLoopback(createServer(handle));
+  onTestFinished(stop);
+  return url;
 }
 
 const answer = (status, body) => (_request, response) => response.writeHead(status).end(body);

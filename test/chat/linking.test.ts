@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from "../../server/src/time";
 import { OTHER_CHANNEL, STREAMER } from "../support/twitch";
 import { ticketFrom } from "../support/twitch/chatServer";
 import { waitFor, waitUntil } from "../support/waiting";
-import { openDevice, setStage } from "./stage";
+import { openDevice, setStage } from "./rig";
 
 const { server, twitch, link, addStreamer, goLive, goLiveLinked } = await setStage();
 

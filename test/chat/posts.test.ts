@@ -7,7 +7,7 @@ import { startServer } from "../support/server";
 import { STREAMER } from "../support/twitch";
 import { addStreamer, ticketFrom } from "../support/twitch/chatServer";
 import { waitFor, waitUntil } from "../support/waiting";
-import { openDevice, setStage } from "./stage";
+import { openDevice, setStage } from "./rig";
 
 const { server, twitch, goLive, goLiveLinked } = await setStage();
 

@@ -4,7 +4,7 @@ import { LINGER_MS } from "../../server/src/chat/rooms";
 import { piecesOf } from "../../src/features/chat/pieces";
 import { OTHER_CHANNEL, STREAMER } from "../support/twitch";
 import { waitFor, waitUntil } from "../support/waiting";
-import { openDevice, setStage } from "./stage";
+import { openDevice, setStage } from "./rig";
 
 const { server, twitch, goLive } = await setStage();
 

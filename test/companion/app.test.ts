@@ -2,19 +2,19 @@ import { join } from "node:path";
 import { expect, test, vi } from "vitest";
 import { Refusal } from "../../companion/src/refusal";
 import { lanCompanion } from "../../src/features/companion/client";
-import { expectRefusal, startCompanionApp, startPc } from "../support/app/companion";
+import { expectRefusal, startCompanionApp, companionForTest } from "../support/app/companion";
 import { createTestCore } from "../support/app/core";
 import { TRACK } from "../support/companion";
 import { eventually } from "../support/waiting";
 
 async function startPaired() {
-  const [pc, app] = await Promise.all([startPc(), startCompanionApp()]);
+  const [pc, app] = await Promise.all([companionForTest(), startCompanionApp()]);
   await app.pairWith(pc);
   return { pc, app };
 }
 
 test("a probe finds the companion by name, and nothing once it has quit", async () => {
-  const [pc, app] = await Promise.all([startPc(), startCompanionApp()]);
+  const [pc, app] = await Promise.all([companionForTest(), startCompanionApp()]);
   const { signal } = new AbortController();
   expect(await app.search.probe(pc.address, signal)).toEqual({ ...pc.address, name: "Studio PC" });
   await pc.quit();
@@ -72,7 +72,7 @@ test("a PC that goes away keeps its last track, comes back by itself, and replay
 });
 
 test("a call to a hung companion times out, with no secret in its error", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const { secret } = await pc.pairClient();
   pc.desktop.music.read = () => new Promise(() => {});
   const error = await lanCompanion(pc.address, secret, 50)
@@ -122,7 +122,7 @@ test("sounds still play when the music cannot be read", async () => {
 });
 
 test("only web links open, and only so many a minute", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   const refused = [
     "file:///C:/notes.txt",

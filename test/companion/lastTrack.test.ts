@@ -6,11 +6,11 @@ import { followLastTrack } from "../../src/features/companion/lastTrack";
 import { createPcLink } from "../../src/features/companion/pcLink";
 import { createTestCore } from "../support/app/core";
 import { TRACK } from "../support/companion";
+import { pass } from "../support/waiting";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
 const playing = (title) => ({ musicReadable: true, track: { ...TRACK, title } });
 const kept = (title, secondsAgo) => ({
   last: { track: { ...TRACK, title }, at: new Date(Date.now() - secondsAgo * 1000).toISOString() },
@@ -36,32 +36,32 @@ async function start(core = createTestCore()) {
 test("each change is reported once, and again only if the server missed it", async () => {
   const { pc, server, pair, reported } = await start();
   pair();
-  await pass(180);
+  await pass(180_000);
   server.report.mockRejectedValueOnce(new Error("timeout"));
   pc.status.mockResolvedValue(playing("Second"));
-  await pass(180);
+  await pass(180_000);
   expect(reported()).toEqual(["Heard here", "Second", "Second"]);
 });
 
 test("without the PC, the newer of the device's and the server's track shows", async () => {
   const { pc, server, pair, shown } = await start();
   pair();
-  await pass(300);
+  await pass(300_000);
   server.read.mockResolvedValue(kept("Older", 200));
   pc.status.mockRejectedValue(new CompanionFailure("unreachable"));
-  await pass(30);
+  await pass(30_000);
   expect(shown().track.title).toBe("Heard here");
 
   const newer = kept("Heard elsewhere", 5);
   server.read.mockResolvedValueOnce(newer).mockRejectedValue(new Error("refused"));
-  await pass(60);
+  await pass(60_000);
   expect(shown()).toEqual(newer.last);
 });
 
 test("an unpaired device shows the server's track, keeps it over a restart, and drops it on sign-out", async () => {
   const first = await start();
   first.server.read.mockResolvedValue(kept("Heard elsewhere", 5));
-  await pass(15);
+  await pass(15_000);
   first.core.dispose();
 
   const { account, pair, shown, reported } = await start(createTestCore({ storage: first.core.storage }));
@@ -70,7 +70,7 @@ test("an unpaired device shows the server's track, keeps it over a restart, and 
   expect(shown()).toBeNull();
 
   pair();
-  await pass(2);
+  await pass(2000);
   expect([shown().track.title, reported()]).toEqual(["Heard here", []]);
 });
 
@@ -84,7 +84,7 @@ test("however readings overtake each other, the newest stays and one poll follow
       link.attach({}, { status: () => new Promise((resolve) => answers.push(resolve)) });
       while (answers.length < order.length) void link.refresh();
       for (const turn of order) answers[turn](playing(`Reading ${turn}`));
-      await pass(10);
+      await pass(10_000);
       expect([link.readings.getState().latest.track.title, answers.length]).toEqual(["Reading 3", 5]);
       core.dispose();
     }),

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from "vitest";
 import { openAccountDevice } from "../support/app/account";
-import { startCompanionApp, startPc } from "../support/app/companion";
+import { startCompanionApp, companionForTest } from "../support/app/companion";
 import { TRACK } from "../support/companion";
 import { startServer } from "../support/server";
 import { eventually } from "../support/waiting";
@@ -12,7 +12,7 @@ test("a track that one device hears from the PC reaches an unpaired one through 
   await device.signIn("streamer@example.com");
   const { account } = device;
 
-  await (await startCompanionApp({ account })).pairWith(await startPc());
+  await (await startCompanionApp({ account })).pairWith(await companionForTest());
   const unpaired = await startCompanionApp({ account });
   await eventually(() => {
     for (const isInFront of [false, true]) unpaired.core.foreground.setState(isInFront);

@@ -1,6 +1,6 @@
 import { dirname, join } from "node:path";
 import { expect, test } from "vitest";
-import { expectRefusal, startPc } from "../support/app/companion";
+import { expectRefusal, companionForTest } from "../support/app/companion";
 
 test.each([
   ["another computer", { remoteAddress: "192.0.2.7", headers: { "x-forwarded-for": "127.0.0.1" } }],
@@ -8,7 +8,7 @@ test.each([
   ["a script on another site", { headers: { origin: "https://example.com" } }],
   ["a script on another local port", { headers: { origin: "http://localhost:3000" } }],
 ])("the code is not shown to %s", async (_who, request) => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   for (const url of ["/", "/page/pairing"]) {
     expect((await pc.inject({ url })).statusCode).toBe(200);
     expect((await pc.inject({ url, ...request })).json()).toEqual({ error: "forbidden" });
@@ -16,7 +16,7 @@ test.each([
 });
 
 test("only the page itself can send its forms, and nothing can frame it", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   for (const url of ["/", "/page/code", "/page/devices/revoke", "/page/folders/remove"])
     for (const headers of [{}, { origin: "null" }, { origin: "https://example.com" }])
       expect((await pc.inject({ method: "POST", url, headers, body: { value: pc.home } })).statusCode).toBe(
@@ -27,7 +27,7 @@ test("only the page itself can send its forms, and nothing can frame it", async 
 });
 
 test("a web page cannot drive the companion even with the code or a secret, and CORS stays shut", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const { secret } = await pc.pairClient();
   const headers = { origin: "https://example.com", authorization: `Bearer ${secret}` };
   const answers = await Promise.all([
@@ -48,14 +48,14 @@ test("a web page cannot drive the companion even with the code or a secret, and 
 });
 
 test("names stay text", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   await pc.pairClient('<b>"Mine"</b>');
   expect(await pc.page()).toContain("&#60;b&#62;&#34;Mine&#34;");
   expect(await pc.submit("/", '"><b>')).not.toContain("<b>");
 });
 
 test("the page speaks the browser's language", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const pageIn = async (languages) =>
     (await pc.inject({ url: "/", headers: { "accept-language": languages } })).body;
   expect(await pageIn("fr-CH, de-CH;q=0.9, en;q=0.8")).toContain("Sound-Ordner");
@@ -63,7 +63,7 @@ test("the page speaks the browser's language", async () => {
 });
 
 test("a folder plays from when it is allowed until it is removed, however its path was pasted", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   const sound = await pc.addFile("Stream sounds", "Tada.wav");
   await expectRefusal(client.playSound(sound), "outsideFolders");
@@ -80,7 +80,7 @@ test("a folder plays from when it is allowed until it is removed, however its pa
 });
 
 test("a folder that cannot be allowed comes back with the reason and the typed text", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   for (const [typed, reason] of [
     ["Sounds", "whole path"],
     ["\\\\localhost\\sounds", "network path"],

@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { lanCompanion } from "../../src/features/companion/client";
-import { expectRefusal, startPc } from "../support/app/companion";
+import { expectRefusal, companionForTest } from "../support/app/companion";
 
 const tryCode = (pc, code) => lanCompanion(pc.address).pair({ code, deviceName: "Tablet" });
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");
@@ -11,7 +11,7 @@ const statusCodeFor = async (pc, secret) =>
   (await pc.inject({ url: "/status", headers: { authorization: `Bearer ${secret}` } })).statusCode;
 
 test("the first start shows a code, which buys one long secret", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const code = await pc.shownCode();
   const typed = ` ${code.slice(0, 3)} ${code.slice(3)} `;
   const attempts = await Promise.allSettled([tryCode(pc, typed), tryCode(pc, typed)]);
@@ -24,7 +24,7 @@ test("the first start shows a code, which buys one long secret", async () => {
 });
 
 test("a code expires after ten minutes, and looking at the page does not renew it", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const code = await pc.shownCode();
   pc.clock.now += 10 * 60_000 - 1;
   expect(await pc.shownCode()).toBe(code);
@@ -34,7 +34,7 @@ test("a code expires after ten minutes, and looking at the page does not renew i
 });
 
 test("five wrong tries lock the code until someone at the PC asks for a new one", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const code = await pc.shownCode();
   for (let attempt = 0; attempt < 4; attempt++)
     await expectRefusal(tryCode(pc, otherThan(code)), "wrongCode");
@@ -44,7 +44,7 @@ test("five wrong tries lock the code until someone at the PC asks for a new one"
 });
 
 test("an unpaired caller learns the PC's name and nothing else", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   await pc.pairClient();
   expect(await (await fetch(`${pc.url}/hello`)).json()).toEqual({ name: "Studio PC" });
 
@@ -64,7 +64,7 @@ test("an unpaired caller learns the PC's name and nothing else", async () => {
 });
 
 test("pairings outlast a restart, and no secret is written down", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const [tablet, phone] = [await pc.pairClient("Tablet"), await pc.pairClient("Phone")];
   await phone.unpair();
   await pc.restart();
@@ -76,7 +76,7 @@ test("pairings outlast a restart, and no secret is written down", async () => {
 });
 
 test("the file of release 1.0 opens whole", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const secretHash = "2bb80d537b1da3e38bd30361aa855686bde0eacd7162fef6a25fe97bf527a25b";
   const devices = [{ id: "a", name: "Old tablet", secretHash, pairedAt: "2027-01-08T20:00:00.000Z" }];
   const saved = { version: 1, devices, soundFolders: [join(pc.home, "Stingers")] };
@@ -88,7 +88,7 @@ test("the file of release 1.0 opens whole", async () => {
 });
 
 test("an unreadable file is kept aside, and the page says where", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   await writeFile(join(pc.home, "companion.json"), '{"version":2}');
   await pc.restart();
 

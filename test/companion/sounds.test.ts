@@ -3,12 +3,12 @@ import { dirname, join, posix, sep, win32 } from "node:path";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { permittedPath } from "../../companion/src/sounds/paths";
-import { expectRefusal, startPc } from "../support/app/companion";
+import { expectRefusal, companionForTest } from "../support/app/companion";
 
 const titles = (entries) => entries.map(({ title }) => title);
 
 test("sounds overlap up to a limit, and stop together", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   await Promise.all(Array.from({ length: 24 }, () => client.playSound(` "${pc.horn}" `)));
   expect(await client.status()).toMatchObject({ soundsPlaying: 24 });
@@ -19,7 +19,7 @@ test("sounds overlap up to a limit, and stop together", async () => {
 });
 
 test("sounds also stop for a request with a JSON content type and no body", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   await client.playSound(pc.horn);
   const headers = { authorization: `Bearer ${client.secret}`, "content-type": "application/json" };
@@ -28,7 +28,7 @@ test("sounds also stop for a request with a JSON content type and no body", asyn
 });
 
 test("only audio files inside the allowed folders play", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   const music = dirname(pc.horn);
   const outside = await pc.addFile("Music private", "Diary.mp3");
@@ -55,7 +55,7 @@ test("only audio files inside the allowed folders play", async () => {
 });
 
 test("browsing lists folders and audio in natural order, and a search looks below", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   const client = await pc.pairClient();
   for (const name of ["Take 10.wav", "Take 2.WAV", "Notes.txt", ".hidden.mp3"])
     await pc.addFile("Music", name);
@@ -70,7 +70,7 @@ test("browsing lists folders and audio in natural order, and a search looks belo
 });
 
 test("a search with too many hits says that there are more", async () => {
-  const pc = await startPc();
+  const pc = await companionForTest();
   await Promise.all(Array.from({ length: 201 }, (_, index) => pc.addFile("Music", `Clip ${index}.mp3`)));
   const { sounds, truncated } = await (await pc.pairClient()).browseSounds({ search: "clip" });
   expect([sounds.length, truncated]).toEqual([200, true]);

@@ -4,7 +4,7 @@ import { createServer } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { WebSocketServer } from "ws";
 import { createStore } from "zustand/vanilla";
-import { launch, startPc } from "./rig";
+import { launch, obsForTest } from "./rig";
 
 const reasonOf = (attempt) => attempt.then(() => "connected").catch((error) => error.reason);
 
@@ -23,7 +23,7 @@ test.each([
   ["plain", "plain "],
   ["pässwörd ☕", "pässwörd ☕"],
 ])("the password %j is accepted as %j, and later sent right the first time", async (password, typed) => {
-  const pc = await startPc({ password });
+  const pc = await obsForTest({ password });
   const app = await launch();
   await app.connect({ address: pc.address, password: typed });
   pc.logins.length = 0;
@@ -32,7 +32,7 @@ test.each([
 });
 
 test.each(["wrong", ""])("the password %j fails authentication and saves nothing", async (password) => {
-  const { address } = await startPc({ password: "right" });
+  const { address } = await obsForTest({ password: "right" });
   const app = await launch();
   expect(await reasonOf(app.connect({ address, password }))).toBe("authentication");
   expect([app.saved(), app.link().status]).toEqual([[], "idle"]);
@@ -43,7 +43,7 @@ test.each([
   ["v4", "outdated"],
   [28, "connected"],
 ])("OBS %s ends as %s", async (version, reason) => {
-  const { address } = await startPc({ version });
+  const { address } = await obsForTest({ version });
   expect(await reasonOf((await launch()).connect({ address }))).toBe(reason);
 });
 
@@ -74,7 +74,9 @@ test.each([
 });
 
 test("a failed attempt elsewhere leaves the working link, or comes back to it", async () => {
-  const [studio, locked, old] = await Promise.all([{}, { password: "right" }, { version: 27 }].map(startPc));
+  const [studio, locked, old] = await Promise.all(
+    [{}, { password: "right" }, { version: 27 }].map(obsForTest),
+  );
   const app = await launch();
   await app.connect({ address: studio.address });
   const { targetId } = app.link();
@@ -87,7 +89,7 @@ test("a failed attempt elsewhere leaves the working link, or comes back to it", 
 });
 
 test("of two attempts the later one wins, even when the earlier has spellings left to try", async () => {
-  const [slow, quick] = await Promise.all([{ password: "a b" }, {}].map(startPc));
+  const [slow, quick] = await Promise.all([{ password: "a b" }, {}].map(obsForTest));
   const app = await launch();
   slow.freeze();
   const overtaken = reasonOf(app.connect({ address: slow.address, password: "a%20b" }));
@@ -98,7 +100,7 @@ test("of two attempts the later one wins, even when the earlier has spellings le
 });
 
 test("after a kick the link waits until it is resumed", async () => {
-  const pc = await startPc({ password: "right" });
+  const pc = await obsForTest({ password: "right" });
   const app = await launch();
   await app.connect({ address: pc.address, password: "right" });
   await pc.kick();
@@ -108,7 +110,7 @@ test("after a kick the link waits until it is resumed", async () => {
 });
 
 test("a device that reports no internet still connects, commands and reconnects", async () => {
-  const pc = await startPc();
+  const pc = await obsForTest();
   const app = await launch({ online: createStore(() => false) });
   await app.connect({ address: pc.address });
   pc.drop();

@@ -5,7 +5,7 @@ import { suggestMove, withPcNames } from "../../src/features/connections/discove
 import { obsSearch } from "../../src/features/connections/obsSearch";
 import { createSweeper } from "../../src/shared/lan/sweeper";
 import { eventually } from "../support/waiting";
-import { startPc } from "./rig";
+import { obsForTest } from "./rig";
 
 async function discover(ports, nameOf) {
   const sweeper = createSweeper(async () => ["127.0.0.1"], withPcNames({ ...obsSearch, ports }, nameOf));
@@ -14,14 +14,17 @@ async function discover(ports, nameOf) {
 }
 
 test("only what says OBS's Hello is listed, and nobody is signed in to", async () => {
-  const [open, locked] = await Promise.all([{}, { password: "secret", version: 28 }].map(startPc));
+  const [open, locked] = await Promise.all([{}, { password: "secret", version: 28 }].map(obsForTest));
   const other = new WebSocketServer({ host: "127.0.0.1", port: 0 });
   other.on("connection", (socket) => socket.send("welcome"));
   onTestFinished(() => other.close());
   await once(other, "listening");
 
-  const hits = await discover([open.port, other.address().port, locked.port], async () => "Studio PC");
-  expect(new Set(hits)).toEqual(
+  // A loaded machine can answer too late for one sweep.
+  await eventually(
+    async () =>
+      new Set(await discover([open.port, other.address().port, locked.port], async () => "Studio PC")),
+  ).toEqual(
     new Set([
       { address: open.address, needsPassword: false, pcName: "Studio PC" },
       { address: locked.address, needsPassword: true, pcName: "Studio PC" },
@@ -32,8 +35,8 @@ test("only what says OBS's Hello is listed, and nobody is signed in to", async (
 });
 
 test("a companion that keeps silent does not keep OBS off the list", async () => {
-  const { address } = await startPc();
-  expect(await discover([address.port], () => new Promise(() => {}))).toMatchObject([
+  const { address } = await obsForTest();
+  await eventually(() => discover([address.port], () => new Promise(() => {}))).toMatchObject([
     { address, pcName: null },
   ]);
 });

@@ -9,7 +9,7 @@ import { startFakeObs } from "../support/obs";
 
 vi.stubGlobal("WebSocket", WebSocket);
 
-export async function startPc(options = {}) {
+export async function obsForTest(options = {}) {
   const pc = await startFakeObs(options);
   onTestFinished(pc.stop);
   return Object.assign(pc, { address: { host: pc.host, port: pc.port } });

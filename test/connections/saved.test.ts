@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 import { createMemoryStore } from "../../src/features/demo/memoryStore";
 import { eventually } from "../support/waiting";
-import { launch, startPc } from "./rig";
+import { launch, obsForTest } from "./rig";
 
 async function connected(device = {}) {
-  const pc = await startPc({ password: "hunter2" });
+  const pc = await obsForTest({ password: "hunter2" });
   const app = await launch(device);
   await app.connect({ address: pc.address, password: "hunter2" });
   return { pc, app, id: app.saved()[0].id };
@@ -27,7 +27,7 @@ test("the password is kept in the keychain alone, and goes with its connection",
 });
 
 test("a record in the first stored format opens and is resumed", async () => {
-  const { port } = await startPc({ password: "hunter2" });
+  const { port } = await obsForTest({ password: "hunter2" });
   const record = `{"version":1,"value":{"resumeId":"a","connections":[{"id":"a","name":"Studio PC","address":{"host":"127.0.0.1","port":${port}},"lastUsedAt":"2027-01-08T20:00:00.000Z"}]}}`;
   const app = await launch({
     storage: createMemoryStore(new Map([["connections", record]])),
@@ -48,7 +48,7 @@ test("after disconnecting the next launch stays away, and the saved password sti
 
 test("a saved password goes to another address only by a move, which keeps the id", async () => {
   const { app, id } = await connected();
-  const moved = await startPc({ password: "hunter2" });
+  const moved = await obsForTest({ password: "hunter2" });
   await expect(app.connect({ address: moved.address })).rejects.toMatchObject({ reason: "authentication" });
 
   await app.connect({ address: moved.address, movedId: id });
@@ -58,7 +58,7 @@ test("a saved password goes to another address only by a move, which keeps the i
 
 test("a move that fails changes nothing", async () => {
   const { pc, app, id } = await connected();
-  const stranger = await startPc({ password: "other" });
+  const stranger = await obsForTest({ password: "other" });
   await expect(app.connect({ address: stranger.address, movedId: id })).rejects.toThrow();
   expect(app.saved()).toMatchObject([{ id, address: pc.address }]);
 });

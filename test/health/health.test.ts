@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { openLiveShow, openShow, pass } from "../outputs/show";
+import { openLiveShow, openShow } from "../support/app/simulatedShow";
+import { pass } from "../support/waiting";
 
 function recordStates(health) {
   const states = [];

@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { SAMPLE_PAIRING_CODE } from "../../dev/samples";
 import { PHONE, PHONE_LANDSCAPE } from "../support/browser";
 import { button, toggle } from "../support/browser/locators";
 import { touchDown } from "../support/browser/touch";
@@ -89,7 +90,7 @@ test("tiles say why they cannot be used, and work once the PC is paired", async 
   await expect(page.getByTestId("deck-tile")).toHaveText([/MissingEmpty/, /LadderNo PC/]);
   await expect(button(page, "Ladder")).toBeDisabled();
   await button(page, "Go to Settings").tap();
-  await pairThroughForm(page, "123456");
+  await pairThroughForm(page, SAMPLE_PAIRING_CODE);
   await button(page, "Back to the show, with Starting Soon on program").tap();
   await button(page, "Ladder").tap();
   await expect(button(page, "Ladder")).toContainText("Opened");

@@ -2,9 +2,9 @@ import { setMaxListeners } from "node:events";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { createSweeper } from "../../src/shared/lan/sweeper";
 import { sleep } from "../../src/shared/waiting";
+import { pass } from "../support/waiting";
 
 const HOSTS = Array.from({ length: 254 }, (_, index) => `pc${index + 1}`);
-const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 const silence = () => new Promise(() => {});
 const refusal = () => Promise.reject(new Error("refused"));
 

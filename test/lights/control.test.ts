@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { lightingOf } from "../../src/features/lights/hue/answers";
 import { applyChange, sectionsOf, targetsOf } from "../../src/features/lights/lighting";
 import { hueError, hueHome, setGroup, setLight } from "../support/hue/home";
-import { pairedLights } from "./setup";
+import { pairedLights } from "./rig";
 
 const inside200 = (...results) => ({ status: 200, text: JSON.stringify(results) });
 

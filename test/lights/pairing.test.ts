@@ -3,7 +3,7 @@ import { BridgeError } from "../../src/features/lights/bridges";
 import { hueBridges } from "../../src/features/lights/hue/hueBridges";
 import { PAIRING_MS, waitForKey } from "../../src/features/lights/pairing";
 import { waitUntil } from "../support/waiting";
-import { bridgeForTest, NO_COMPANION, pairedLights, patiently, startLights } from "./setup";
+import { bridgeForTest, NO_COMPANION, pairedLights, patiently, startLights } from "./rig";
 
 const SECRET = "lights.key.ecb5fafffe0a1b2c";
 

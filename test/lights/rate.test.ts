@@ -5,7 +5,7 @@ import { lightingOf } from "../../src/features/lights/hue/answers";
 import { applyChange } from "../../src/features/lights/lighting";
 import { sleep } from "../../src/shared/waiting";
 import { hueHome } from "../support/hue/home";
-import { patiently, startLights } from "./setup";
+import { patiently, startLights } from "./rig";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());

@@ -1,9 +1,9 @@
 import { beforeAll, expect, test } from "vitest";
 import { SIGNIFY_ROOTS } from "../../companion/src/hue";
 import { createLights, lightServices } from "../../src/features/lights/services";
-import { startCompanionApp, startPc } from "../support/app/companion";
+import { startCompanionApp, companionForTest } from "../support/app/companion";
 import { issueCertificates } from "../support/hue/certificates";
-import { bridgeForTest, patiently } from "./setup";
+import { bridgeForTest, patiently } from "./rig";
 
 const OURS = "ecb5fafffe0a1b2c";
 const NEIGHBOURS = "001788fffe999999";
@@ -16,7 +16,7 @@ beforeAll(async () => {
 /** The app, the real companion, and a bridge that shows the certificate issued to `certifiedAs`. */
 async function setUp({ certifiedAs = OURS, roots = [root], withCompanion = true } = {}) {
   const bridge = await bridgeForTest({ id: OURS.toUpperCase(), tls: issued[certifiedAs] });
-  const pc = await startPc({ hueTrust: { roots, port: bridge.tlsPort } });
+  const pc = await companionForTest({ hueTrust: { roots, port: bridge.tlsPort } });
   const companion = await startCompanionApp();
   if (withCompanion) await companion.pairWith(pc);
   const lights = await createLights({ ...companion.core, ...lightServices(bridge.port), companion });

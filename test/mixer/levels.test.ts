@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
-import { openShow, pass } from "../outputs/show";
+import { openShow } from "../support/app/simulatedShow";
+import { pass } from "../support/waiting";
 
 const MIC = "Shure SM7B";
 

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { channelOrder, inputIn } from "../../src/features/mixer/channels";
-import { openShow, pass } from "../outputs/show";
+import { openShow } from "../support/app/simulatedShow";
+import { pass } from "../support/waiting";
 
 const MIC = "Shure SM7B";
 const orderOf = ({ desk, choices }) => channelOrder(desk.getState(), choices.getState().picks);

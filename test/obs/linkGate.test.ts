@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from "vitest";
 import { createRereader, METER_EVENTS } from "../../src/features/obs";
-import { connectedRig, pass } from "./linkRig";
+import { pass } from "../support/waiting";
+import { connectedRig } from "./rig";
 
 afterEach(() => vi.useRealTimers());
 

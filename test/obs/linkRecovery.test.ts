@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 import { METER_EVENTS } from "../../src/features/obs";
-import { connectedRig, createRig, LAPTOP, pass, STUDIO } from "./linkRig";
+import { pass } from "../support/waiting";
+import { connectedRig, createRig, LAPTOP, STUDIO } from "./rig";
 
 afterEach(() => vi.useRealTimers());
 

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { createHoldRule } from "../../src/features/outputs/holdRule";
-import { openLiveShow, openShow, pass } from "./show";
+import { openLiveShow, openShow } from "../support/app/simulatedShow";
+import { pass } from "../support/waiting";
 
 function withRule(show) {
   const rule = createHoldRule(show, "stream");

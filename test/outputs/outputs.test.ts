@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { elapsedMs, formatElapsed } from "../../src/features/outputs/output";
-import { openLiveShow, openShow, pass } from "./show";
+import { openLiveShow, openShow } from "../support/app/simulatedShow";
+import { pass } from "../support/waiting";
 
 function recordPhases(outputs, kind) {
   const phases = [outputs.phaseOf(kind)];

@@ -6,13 +6,13 @@ import { sleep } from "../../src/shared/waiting";
 import { createTestCore } from "../support/app/core";
 import { connectRemote } from "../support/app/remote";
 import { TEST_CANVAS, testCollections } from "../support/obs/collections";
+import { pass } from "../support/waiting";
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 const monitor = (source) => ({ source, width: 960, intervalMs: 1000 });
 const thumbnail = (source) => ({ source, width: 320, intervalMs: 2000 });
-const pass = vi.advanceTimersByTimeAsync;
 
 /** An OBS whose picture of a source is that source's name, after the time that `takes` gives. */
 async function start(takes = () => 10) {

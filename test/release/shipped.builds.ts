@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { SAMPLE_PAIRING_CODE } from "../../dev/samples";
 import { LOCAL_SECRET_KEY } from "../../dev/server/launch";
 import { SAMPLE_EMAIL } from "../../dev/server/sampleAccount";
 import { appContents, programContents, websiteContents } from "./contents";
@@ -9,7 +10,7 @@ const DEV_TOOLING = /^(dev|test|bench)\/|node_modules\/(@scenelamp\/dev|react-na
 const TEST_LOGINS = [
   SAMPLE_EMAIL,
   LOCAL_SECRET_KEY,
-  ...['"', "'", "`"].map((quote) => `${quote}123456${quote}`),
+  ...['"', "'", "`"].map((quote) => `${quote}${SAMPLE_PAIRING_CODE}${quote}`),
 ];
 
 it.each([

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
-import { createSyncWorld } from "./syncWorld";
+import { createSyncWorld } from "./rig";
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
 

@@ -1,6 +1,6 @@
 import { MAX_LIST_LENGTH } from "@scenelamp/contract/settings";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
-import { createSyncWorld } from "./syncWorld";
+import { createSyncWorld } from "./rig";
 
 const MINUTE_MS = 60_000;
 const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;

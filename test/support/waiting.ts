@@ -11,3 +11,6 @@ export const waitFor = (check) => vi.waitFor(check, PATIENCE);
 
 /** Resolves with the first truthy value of `check`. */
 export const waitUntil = (check) => vi.waitUntil(check, PATIENCE);
+
+/** Lets time go by on a fake clock. */
+export const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);

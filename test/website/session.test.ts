@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { startServer } from "../support/server";
 import { signedIn } from "../support/server/people";
 import { waitFor } from "../support/waiting";
-import { openBrowser } from "./browser";
+import { openBrowser } from "./rig";
 
 const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
 

@@ -14,8 +14,8 @@ const FAILURE_OF_STATUS: Record<number, ApiFailure> = {
   429: "rateLimited",
 };
 
-export class ApiError extends Error {
-  override readonly name = "ApiError";
+export class RequestError extends Error {
+  override readonly name = "RequestError";
   readonly kind: ApiFailure;
   readonly status?: number;
   /** The server's own word for what went wrong. */
@@ -31,7 +31,8 @@ export class ApiError extends Error {
   }
 }
 
-export const failureOf = (error: unknown): ApiFailure => (error instanceof ApiError ? error.kind : "server");
+export const failureOf = (error: unknown): ApiFailure =>
+  error instanceof RequestError ? error.kind : "server";
 
 export interface ApiRequest<Answer> {
   method?: "GET" | "POST" | "PUT" | "DELETE";
@@ -47,7 +48,7 @@ export interface ApiRequest<Answer> {
 }
 
 export interface Api {
-  /** Resolves with the answer as the schema reads it, or rejects with an `ApiError`. */
+  /** Resolves with the answer as the schema reads it, or rejects with a `RequestError`. */
   request<Answer>(request: ApiRequest<Answer>): Promise<Answer>;
 }
 
@@ -64,10 +65,10 @@ export function isSafeServer(serverUrl: string) {
 // The axios error is not kept as the cause, because it holds the token.
 function explain(error: unknown): never {
   if (!isAxiosError(error)) throw error;
-  if (!error.response) throw new ApiError(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
+  if (!error.response) throw new RequestError(error.code === "ETIMEDOUT" ? "timeout" : "unreachable");
   const { status } = error.response;
   const kind = FAILURE_OF_STATUS[status] ?? (status < 500 ? "refused" : "server");
-  throw new ApiError(kind, { status, ...errorBodySchema.safeParse(error.response.data).data });
+  throw new RequestError(kind, { status, ...errorBodySchema.safeParse(error.response.data).data });
 }
 
 export function createApi(serverUrl: string, timeout = TIMEOUT_MS): Api {
@@ -81,7 +82,8 @@ export function createApi(serverUrl: string, timeout = TIMEOUT_MS): Api {
 
   return {
     async request({ method = "GET", path, query, body, schema, signal, token, language }) {
-      if (token && !isSafe) throw new ApiError("refused", { message: "A token travels only over HTTPS." });
+      if (token && !isSafe)
+        throw new RequestError("refused", { message: "A token travels only over HTTPS." });
       const headers = {
         Authorization: token ? `Bearer ${token}` : false,
         "Accept-Language": language ?? false,
@@ -93,7 +95,7 @@ export function createApi(serverUrl: string, timeout = TIMEOUT_MS): Api {
         .catch(explain);
       const answer = schema.safeParse(data);
       if (!answer.success)
-        throw new ApiError("server", { status, message: `${path} gave an unknown answer.` });
+        throw new RequestError("server", { status, message: `${path} gave an unknown answer.` });
       return answer.data;
     },
   };

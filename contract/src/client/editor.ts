@@ -26,6 +26,12 @@ export interface SettingsEditor {
   remove(list: ListName, id: string): Deletion;
 }
 
+/** The fields of `wanted` that `known` has otherwise. Another device may have changed the rest since. */
+export const changedFields = <Fields extends object>(known: Record<string, unknown>, wanted: Fields) =>
+  Object.fromEntries(
+    Object.entries(wanted).filter(([name, value]) => value !== known[name]),
+  ) as Partial<Fields>;
+
 export function createEditor({ settings, change, remove }: Replica, newId: () => string): SettingsEditor {
   const rowsOf = (list: ListName): { id: string; order: number }[] => settings.getState()[list];
 

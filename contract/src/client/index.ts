@@ -1,6 +1,6 @@
-export { ApiError, createApi, failureOf, isSafeServer, type Api, type ApiRequest } from "./api";
+export { RequestError, createApi, failureOf, isSafeServer, type Api, type ApiRequest } from "./api";
 export { createDial, type Dial } from "./dial";
-export type { RowValues, SettingsEditor } from "./editor";
+export { changedFields, type RowValues, type SettingsEditor } from "./editor";
 export { NO_SYNC_DATA, syncDataSchema, type SyncData } from "./queue";
 export { routes, type SignInIntent } from "./routes";
 export { createServerSocket, type ServerSocket } from "./socket";

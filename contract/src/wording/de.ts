@@ -25,4 +25,27 @@ export const de: typeof en = {
     wait_one: "Zu viele Versuche. Versuche es in einer Minute erneut.",
     wait_other: "Zu viele Versuche. Versuche es in {{count}} Minuten erneut.",
   },
+  account: {
+    daysLeft_one: "Noch 1 Tag in deiner Testphase",
+    daysLeft_other: "Noch {{count}} Tage in deiner Testphase",
+    standing: { active: "Dein Tarif ist aktiv", expired: "Deine Testphase ist beendet" },
+    signOut: {
+      title: "Abmelden",
+      question: "Abmelden?",
+      unsent_one:
+        "1 Änderung hat dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, geht sie verloren.",
+      unsent_other:
+        "{{count}} Änderungen haben dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, gehen sie verloren.",
+      anyway: "Abmelden und verwerfen",
+      done: "Du bist abgemeldet.",
+    },
+    deletion: {
+      title: "Konto löschen",
+      question: "Dein Konto löschen?",
+      detail:
+        "Das entfernt {{email}} samt Schnellnachrichten, Links, Sounds, Deck-Layout und Twitch-Verbindung und meldet alle Geräte ab. Es lässt sich nicht rückgängig machen.",
+      confirm: "Endgültig löschen",
+      done: "Dein Konto wurde gelöscht.",
+    },
+  },
 };

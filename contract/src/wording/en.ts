@@ -22,4 +22,26 @@ export const en = {
     wait_one: "Too many tries. Try again in a minute.",
     wait_other: "Too many tries. Try again in {{count}} minutes.",
   },
+  account: {
+    daysLeft_one: "1 day left in your trial",
+    daysLeft_other: "{{count}} days left in your trial",
+    standing: { active: "Your plan is active", expired: "Your trial has ended" },
+    signOut: {
+      title: "Sign out",
+      question: "Sign out?",
+      unsent_one: "1 change has not reached your account yet. If you sign out now, it is lost.",
+      unsent_other:
+        "{{count}} changes have not reached your account yet. If you sign out now, they are lost.",
+      anyway: "Sign out and discard",
+      done: "You are signed out.",
+    },
+    deletion: {
+      title: "Delete account",
+      question: "Delete your account?",
+      detail:
+        "This removes {{email}} with its quick messages, links, sounds, deck layout and Twitch connection, and signs out every device. It cannot be undone.",
+      confirm: "Delete for good",
+      done: "Your account has been deleted.",
+    },
+  },
 };

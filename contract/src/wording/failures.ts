@@ -1,4 +1,4 @@
-import { ApiError } from "../client";
+import { RequestError } from "../client";
 
 const EXPLAINED_CODES = ["codeWrong", "codeExpired", "mailFailed"] as const;
 
@@ -6,7 +6,7 @@ type FailureKey = (typeof EXPLAINED_CODES)[number] | "wait" | "unreachable" | "u
 
 /** Which of the shared `failures` texts explains a failed request. `count` is the minutes to wait. */
 export function failureText(error: unknown): { key: FailureKey; count?: number } {
-  if (!(error instanceof ApiError)) return { key: "server" };
+  if (!(error instanceof RequestError)) return { key: "server" };
   const code = EXPLAINED_CODES.find((known) => known === error.code);
   if (code) return { key: code };
   switch (error.kind) {

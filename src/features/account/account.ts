@@ -1,6 +1,6 @@
 import type { Account as Profile } from "@scenelamp/contract/account";
 import {
-  ApiError,
+  RequestError,
   createServerSocket,
   failureOf,
   routes,
@@ -41,7 +41,7 @@ export interface Account {
 
 const NO_BACKEND: Backend = {
   websiteUrl: null,
-  api: { request: () => Promise.reject(new ApiError("unreachable")) },
+  api: { request: () => Promise.reject(new RequestError("unreachable")) },
   dial: () => ({ send: () => undefined, close: () => undefined }),
 };
 
@@ -76,7 +76,7 @@ export async function createAccount(needs: Core & AccountServices): Promise<Acco
 
   async function request<Answer>(asked: ApiRequest<Answer>) {
     const usedToken = token;
-    if (!usedToken) throw new ApiError("unauthorized");
+    if (!usedToken) throw new RequestError("unauthorized");
     const answer = await server.request({ ...asked, token: usedToken }).catch((error: unknown) => {
       if (token === usedToken && failureOf(error) === "unauthorized") lapse();
       if (failureOf(error) === "forbidden" && asked.method === "PUT") readProfile();
@@ -89,7 +89,7 @@ export async function createAccount(needs: Core & AccountServices): Promise<Acco
     async request(asked) {
       const { answer, isCurrent } = await request(asked);
       // A late answer must not reach whoever has signed in since.
-      if (!isCurrent) throw new ApiError("unauthorized");
+      if (!isCurrent) throw new RequestError("unauthorized");
       return answer;
     },
   };

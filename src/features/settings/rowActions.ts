@@ -1,4 +1,4 @@
-import type { RowValues, SettingsEditor } from "@scenelamp/contract/client";
+import { changedFields, type RowValues, type SettingsEditor } from "@scenelamp/contract/client";
 import { MAX_LIST_LENGTH, type ListName, type Row } from "@scenelamp/contract/settings";
 import { shorten } from "@scenelamp/contract/wording";
 import type { Toasts } from "../../shared/toasts";
@@ -14,16 +14,10 @@ export interface RowActions {
   withdrawUndo(): void;
 }
 
-/** Another device may have changed the other fields while the form was open. */
-function changedSince<Values extends object>(opened: Record<string, unknown>, values: Values) {
-  const changed = Object.entries(values).filter(([name, value]) => value !== opened[name]);
-  return Object.fromEntries(changed) as Partial<Values>;
-}
-
 export function createRowActions(edit: SettingsEditor, toasts: Toasts): RowActions {
   return {
     saveRow(list, opened, values) {
-      if (opened && edit.update(list, opened.id, changedSince(opened, values))) return true;
+      if (opened && edit.update(list, opened.id, changedFields(opened, values))) return true;
       // Also for a row that another device deleted meanwhile, so that the typing is not lost.
       if (edit.add(list, values)) return true;
       toasts.show({

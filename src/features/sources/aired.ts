@@ -7,7 +7,7 @@ import type { SourcesMirror } from "./mirror";
 import { itemAt, reduceSources, type Address, type Containers, type Item, type SourcesChange } from "./state";
 
 /** What we know of the copy of the program scene that studio mode gives viewers. */
-export interface Aired {
+interface Aired {
   /** All items as they were when that copy was made. Empty outside studio mode. */
   containers: Containers;
   /**

@@ -2,6 +2,7 @@ import { sharedGerman } from "@scenelamp/contract/wording";
 import type { account as english } from "../en/account";
 
 export const account: typeof english = {
+  ...sharedGerman.account,
   title: "Konto",
   signInTitle: "Anmelden",
   invite: {
@@ -57,9 +58,6 @@ export const account: typeof english = {
     demo: "In der Demo gibt es keine echten Konten. Verlasse die Demo, um dich anzumelden.",
   },
   plan: { trial: "Testphase", active: "Aktiv", expired: "Abgelaufen" },
-  daysLeft_one: "Noch 1 Tag in deiner Testphase",
-  daysLeft_other: "Noch {{count}} Tage in deiner Testphase",
-  standing: { active: "Dein Tarif ist aktiv", expired: "Deine Testphase ist beendet" },
   outlook: {
     trial: "Sie endet am {{date}}. Danach ist der Sync schreibgeschützt, OBS steuerst du weiter.",
     active: "Deine Einstellungen werden zwischen deinen Geräten und der Website synchronisiert.",
@@ -68,23 +66,8 @@ export const account: typeof english = {
   },
   website: "Website öffnen",
   signOut: {
-    title: "Abmelden",
-    question: "Abmelden?",
+    ...sharedGerman.account.signOut,
     detail:
       "Deine Einstellungen bleiben im Konto und werden von diesem Gerät entfernt. Gespeicherte OBS-Verbindungen bleiben.",
-    unsent_one:
-      "1 Änderung hat dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, geht sie verloren.",
-    unsent_other:
-      "{{count}} Änderungen haben dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, gehen sie verloren.",
-    anyway: "Abmelden und verwerfen",
-    done: "Du bist abgemeldet.",
-  },
-  deletion: {
-    title: "Konto löschen",
-    question: "Dein Konto löschen?",
-    detail:
-      "Das entfernt {{email}} samt Schnellnachrichten, Links, Sounds, Deck-Layout und Twitch-Verbindung und meldet alle Geräte ab. Es lässt sich nicht rückgängig machen.",
-    confirm: "Endgültig löschen",
-    done: "Dein Konto wurde gelöscht.",
   },
 };

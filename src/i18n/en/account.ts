@@ -1,6 +1,7 @@
 import { sharedEnglish } from "@scenelamp/contract/wording";
 
 export const account = {
+  ...sharedEnglish.account,
   title: "Account",
   signInTitle: "Sign in",
   invite: {
@@ -52,9 +53,6 @@ export const account = {
     demo: "The demo has no real accounts. Leave the demo to sign in.",
   },
   plan: { trial: "Trial", active: "Active", expired: "Trial ended" },
-  daysLeft_one: "1 day left in your trial",
-  daysLeft_other: "{{count}} days left in your trial",
-  standing: { active: "Your plan is active", expired: "Your trial has ended" },
   outlook: {
     trial: "It ends on {{date}}. After that, sync is read-only and OBS control keeps working.",
     active: "Your settings sync between your devices and the website.",
@@ -63,21 +61,8 @@ export const account = {
   },
   website: "Open the website",
   signOut: {
-    title: "Sign out",
-    question: "Sign out?",
+    ...sharedEnglish.account.signOut,
     detail:
       "Your settings stay in your account and are removed from this device. Saved OBS connections stay.",
-    unsent_one: "1 change has not reached your account yet. If you sign out now, it is lost.",
-    unsent_other: "{{count}} changes have not reached your account yet. If you sign out now, they are lost.",
-    anyway: "Sign out and discard",
-    done: "You are signed out.",
-  },
-  deletion: {
-    title: "Delete account",
-    question: "Delete your account?",
-    detail:
-      "This removes {{email}} with its quick messages, links, sounds, deck layout and Twitch connection, and signs out every device. It cannot be undone.",
-    confirm: "Delete for good",
-    done: "Your account has been deleted.",
   },
 };

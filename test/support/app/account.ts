@@ -1,19 +1,19 @@
-import { ApiError, createApi, createDial } from "@scenelamp/contract/client";
+import { RequestError, createApi, createDial } from "@scenelamp/contract/client";
 import WebSocket from "ws";
 import { createAccount } from "../../../src/features/account/account";
 import { createSettings } from "../../../src/features/settings/settings";
 import { createTestCore } from "./core";
 
 /** The app's account and settings, with their real clients, on a device in memory. */
-export async function openAccountDevice(server, { timeoutMs = undefined, ...device } = {}) {
+export async function openAccountDevice(server, device = {}) {
   const core = createTestCore(device);
   const { storage, secrets, online } = core;
-  const api = createApi(server.url, timeoutMs);
+  const api = createApi(server.url);
   const requests = [];
 
   function request(asked) {
     requests.push(`${asked.method ?? "GET"} ${asked.path}`);
-    return online.getState() ? api.request(asked) : Promise.reject(new ApiError("unreachable"));
+    return online.getState() ? api.request(asked) : Promise.reject(new RequestError("unreachable"));
   }
 
   const backend = { websiteUrl: server.url, api: { request }, dial: createDial(server.url, WebSocket) };
@@ -36,7 +36,7 @@ export async function openAccountDevice(server, { timeoutMs = undefined, ...devi
     async restart() {
       await new Promise(setImmediate);
       core.dispose();
-      return openAccountDevice(server, { timeoutMs, ...device, storage, secrets, online });
+      return openAccountDevice(server, { ...device, storage, secrets, online });
     },
   };
 }

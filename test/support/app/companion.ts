@@ -9,7 +9,7 @@ import { createTestCore } from "./core";
 export const expectRefusal = (call, reason) => expect(call).rejects.toMatchObject({ reason });
 
 /** A companion that stops with the test. */
-export async function startPc(options = {}) {
+export async function companionForTest(options = {}) {
   const pc = await startCompanion(options);
   onTestFinished(pc.stop);
   return pc;

@@ -1,36 +1,26 @@
 import { randomUUID } from "node:crypto";
 import { APP_RETURN_URL, ticketIn } from "@scenelamp/contract/chat";
-import { GENERAL_ID } from "@scenelamp/contract/settings";
 import { isAppOrBrowserBuild } from "../../../dev/server/chat";
 import { startServer } from "../server";
+import { general, newMessage } from "../server/edits";
+import { signedIn } from "../server/people";
 import { startFakeTwitch, STREAMER } from ".";
 
 /** Signs a new account up through the public routes, with a channel and quick messages. */
 export async function addStreamer(server, { channel = STREAMER, quickMessages = [] } = {}) {
   await server.forgetLimits();
-  const email = `${randomUUID()}@example.com`;
-  const token = await server.signIn(email);
-  const request = (method, path, body) => server.request(method, path, { token, body });
-  const save = (...changes) =>
-    request("PUT", "/settings", {
-      since: 0,
-      edits: changes.map((change) => ({ ...change, updatedAt: server.clock.now().getTime() })),
-    });
-  const channelEdit = (twitchChannel) => ({ collection: "general", id: GENERAL_ID, set: { twitchChannel } });
-
+  const { email, token, call: request, save } = await signedIn(server);
+  const now = () => server.clock.now().getTime();
   await save(
-    channelEdit(channel),
-    ...quickMessages.map((text, order) => ({
-      collection: "quickMessages",
-      id: randomUUID(),
-      set: { text, order },
-    })),
+    general({ twitchChannel: channel }, now()),
+    ...quickMessages.map((text, order) => newMessage(randomUUID(), text, order)),
   );
   return {
     email,
     token,
     request,
-    setChannel: (name) => save(channelEdit(name)),
+    save,
+    setChannel: (twitchChannel) => save(general({ twitchChannel }, now())),
     beginLink: async () =>
       (await request("POST", "/twitch/attempts", { returnUrl: APP_RETURN_URL })).body.consentUrl,
     finishLink: (ticket) => request("PUT", "/twitch/link", { ticket }),

@@ -1,8 +1,8 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { WebSocketServer } from "ws";
 import { createTwitchSource } from "../../../server/src/twitch";
+import { listenOnLoopback } from "../loopback";
 import { createEventSub } from "./eventSub";
 import { createHelix } from "./helix";
 import { createIrc } from "./irc";
@@ -32,10 +32,8 @@ function respond(response, { status = 200, json, html }) {
 
 /** Twitch's OAuth, Helix, EventSub, IRC and pictures on one loopback port. One at a time in a process. */
 export async function startFakeTwitch() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  const url = `http://127.0.0.1:${port}`;
+  const server = createServer();
+  const { port, url, stop } = await listenOnLoopback(server);
   // twurple's switch for mocks. It is never unset, so that a late call cannot reach the real Twitch.
   process.env.TWURPLE_MOCK_API_PORT = String(port);
 
@@ -118,7 +116,7 @@ export async function startFakeTwitch() {
     },
     stop() {
       sockets.clients.forEach((socket) => socket.terminate());
-      server.close().closeAllConnections();
+      stop();
     },
   };
 }

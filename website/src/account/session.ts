@@ -1,7 +1,7 @@
 import type { Account } from "@scenelamp/contract/account";
 import { createBackoff } from "@scenelamp/contract/backoff";
 import {
-  ApiError,
+  RequestError,
   createServerSocket,
   createSync,
   failureOf,
@@ -64,7 +64,7 @@ export function createSession({ api, dial, storage, newId }: SessionNeeds) {
       // Tabs share the cookie. One account's edits must not reach another that has signed in since.
       if (storage.getItem(SIGNED_IN_KEY) !== accountId) {
         void check();
-        throw new ApiError("unreachable");
+        throw new RequestError("unreachable");
       }
       return api.request(asked).catch((error: unknown) => {
         if (["unauthorized", "forbidden"].includes(failureOf(error))) void check();

@@ -1,4 +1,4 @@
-import type { SettingsEditor } from "@scenelamp/contract/client";
+import { changedFields, type SettingsEditor } from "@scenelamp/contract/client";
 import {
   LIST_OF_TILE,
   LISTS,
@@ -9,12 +9,6 @@ import {
 } from "@scenelamp/contract/settings";
 
 const EDITED_FIELDS = ["twitchChannel", "aoePlayerId", "sceneColumn", "columns"] as const;
-
-/** The fields of `wanted` that `known` has otherwise. */
-export const differences = <Values extends object>(known: Record<string, unknown>, wanted: Values) =>
-  Object.fromEntries(
-    Object.entries(wanted).filter(([name, value]) => value !== known[name]),
-  ) as Partial<Values>;
 
 const byId = (rows: Row<ListName>[]) => new Map(rows.map((row) => [row.id, row]));
 
@@ -53,7 +47,7 @@ export function createReverter(edit: SettingsEditor) {
       for (const [id, row] of earlier) {
         const changed = later.get(id);
         if (!changed) bringBack(list, row);
-        else if (changed !== row) edit.update(list, liveId(id), differences(changed, row));
+        else if (changed !== row) edit.update(list, liveId(id), changedFields(changed, row));
       }
     }
   };

@@ -1,9 +1,8 @@
-import type { RowValues } from "@scenelamp/contract/client";
+import { changedFields, type RowValues } from "@scenelamp/contract/client";
 import { MAX_LIST_LENGTH, type Row } from "@scenelamp/contract/settings";
 import { useTranslation } from "react-i18next";
 import { useWorkspace } from "../account/hooks";
 import { FormDialog, type FormDialogProps } from "../components/FormDialog";
-import { differences } from "../editing/revert";
 import type { EditedList } from "./ListPage";
 
 interface RowFormProps<List extends EditedList> extends Pick<FormDialogProps, "inputs" | "children"> {
@@ -25,7 +24,7 @@ export function RowForm<List extends EditedList>({ list, row, name, values, ...f
     // Another device may have changed the other fields meanwhile, or deleted the row.
     const isSaved = history.perform(
       { verb: row ? "changed" : "added", name },
-      (edit) => (row && edit.update(list, row.id, differences(row, values))) || edit.add(list, values),
+      (edit) => (row && edit.update(list, row.id, changedFields(row, values))) || edit.add(list, values),
     );
     if (!isSaved) return t("lists.full", { max: MAX_LIST_LENGTH });
   }

@@ -1,3 +1,4 @@
+import { sharedGerman } from "@scenelamp/contract/wording";
 import type * as english from "../en";
 
 export const signIn: typeof english.signIn = {
@@ -37,9 +38,7 @@ export const signIn: typeof english.signIn = {
 };
 
 export const account: typeof english.account = {
-  daysLeft_one: "Noch 1 Tag in deiner Testphase",
-  daysLeft_other: "Noch {{count}} Tage in deiner Testphase",
-  standing: { active: "Dein Tarif ist aktiv", expired: "Deine Testphase ist beendet" },
+  ...sharedGerman.account,
   outlook: {
     trial: "Sie endet am {{date}}. Danach sind deine Einstellungen schreibgeschützt, OBS steuerst du weiter.",
     active: "Deine Einstellungen werden zwischen deinen Geräten und dieser Website synchronisiert.",
@@ -60,22 +59,7 @@ export const account: typeof english.account = {
     hint: "Füge den Link zu deinem Profil auf aoe4world.com oder ageofempires.com ein. Ein leeres Feld blendet die Rang-Karte aus.",
   },
   signOut: {
-    title: "Abmelden",
-    question: "Abmelden?",
+    ...sharedGerman.account.signOut,
     detail: "Das meldet nur diesen Browser ab. Deine Einstellungen bleiben im Konto.",
-    unsent_one:
-      "1 Änderung hat dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, geht sie verloren.",
-    unsent_other:
-      "{{count}} Änderungen haben dein Konto noch nicht erreicht. Wenn du dich jetzt abmeldest, gehen sie verloren.",
-    anyway: "Abmelden und verwerfen",
-    done: "Du bist abgemeldet.",
-  },
-  deletion: {
-    title: "Konto löschen",
-    question: "Dein Konto löschen?",
-    detail:
-      "Das entfernt {{email}} samt Schnellnachrichten, Links, Sounds, Deck-Layout und Twitch-Verbindung und meldet alle Geräte ab. Es lässt sich nicht rückgängig machen.",
-    confirm: "Endgültig löschen",
-    done: "Dein Konto wurde gelöscht.",
   },
 };

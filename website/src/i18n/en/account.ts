@@ -1,3 +1,5 @@
+import { sharedEnglish } from "@scenelamp/contract/wording";
+
 export const signIn = {
   signIn: {
     action: "Sign in",
@@ -33,9 +35,7 @@ export const signIn = {
 };
 
 export const account = {
-  daysLeft_one: "1 day left in your trial",
-  daysLeft_other: "{{count}} days left in your trial",
-  standing: { active: "Your plan is active", expired: "Your trial has ended" },
+  ...sharedEnglish.account,
   outlook: {
     trial: "It ends on {{date}}. After that, your settings are read-only and OBS control keeps working.",
     active: "Your settings sync between your devices and this website.",
@@ -56,20 +56,7 @@ export const account = {
     hint: "Paste the link to your profile on aoe4world.com or ageofempires.com. Leave it empty to hide the rank card.",
   },
   signOut: {
-    title: "Sign out",
-    question: "Sign out?",
+    ...sharedEnglish.account.signOut,
     detail: "This signs out this browser only. Your settings stay in your account.",
-    unsent_one: "1 change has not reached your account yet. If you sign out now, it is lost.",
-    unsent_other: "{{count}} changes have not reached your account yet. If you sign out now, they are lost.",
-    anyway: "Sign out and discard",
-    done: "You are signed out.",
-  },
-  deletion: {
-    title: "Delete account",
-    question: "Delete your account?",
-    detail:
-      "This removes {{email}} with its quick messages, links, sounds, deck layout and Twitch connection, and signs out every device. It cannot be undone.",
-    confirm: "Delete for good",
-    done: "Your account has been deleted.",
   },
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { ApiError, createDial } from "@scenelamp/contract/client";
+import { RequestError, createDial } from "@scenelamp/contract/client";
 import { onTestFinished } from "vitest";
 import { WebSocket } from "ws";
 import { createSession } from "../../website/src/account/session";
@@ -26,13 +26,13 @@ export function openBrowser(server) {
   };
 
   async function request({ method = "GET", path, query, body, schema }) {
-    if (browser.isOffline) throw new ApiError("unreachable");
+    if (browser.isOffline) throw new RequestError("unreachable");
     const answer = await server.request(method, `${path}?${new URLSearchParams(query)}`, {
       body,
       headers: headers(),
     });
     browser.cookie = answer.headers.get("set-cookie")?.split(";")[0] ?? browser.cookie;
-    if (answer.status >= 400) throw new ApiError(FAILURES[answer.status] ?? "refused", answer.body);
+    if (answer.status >= 400) throw new RequestError(FAILURES[answer.status] ?? "refused", answer.body);
     return schema.parse(answer.body);
   }
 

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { TRACK } from "../support/companion";
 import { startServer } from "../support/server";
 
-const TRACK = { title: "Lanterns at Dusk", artist: "The Quiet Harbour", album: "", isPlaying: true };
 let server;
 
 beforeAll(async () => void (server = await startServer()));

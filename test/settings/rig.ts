@@ -1,4 +1,4 @@
-import { ApiError, createSync, NO_SYNC_DATA, syncDataSchema } from "@scenelamp/contract/client";
+import { RequestError, createSync, NO_SYNC_DATA, syncDataSchema } from "@scenelamp/contract/client";
 import { acceptEdits, EMPTY_DOCUMENT, parseEdits, readSettings } from "@scenelamp/contract/settings";
 import { createStore } from "zustand/vanilla";
 
@@ -35,9 +35,9 @@ export function createSyncWorld() {
 
     async function request(asked) {
       if (device.network === "slow") await new Promise((release) => held.push(release));
-      if (device.network === "down") throw new ApiError("unreachable");
+      if (device.network === "down") throw new RequestError("unreachable");
       const answer = serve(asked);
-      if (device.network === "losesReplies" && asked.body) throw new ApiError("timeout");
+      if (device.network === "losesReplies" && asked.body) throw new RequestError("timeout");
       return asked.schema.parse(overTheWire(answer));
     }
 

@@ -1,10 +1,10 @@
 import { vi } from "vitest";
 import { ConnectError, createObsLink, LinkInterrupted, ObsRefusal } from "../../src/features/obs";
 import { createTestCore } from "../support/app/core";
+import { pass } from "../support/waiting";
 
 export const STUDIO = { id: "studio", url: "ws://studio", password: "" };
 export const LAPTOP = { id: "laptop", url: "ws://laptop", password: "" };
-export const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 
 const DIAL_TIMEOUT_MS = 5000;
 

@@ -1,17 +1,16 @@
 import { onTestFinished, vi } from "vitest";
-import { openSession } from "../../src/features/demo/studio/session";
-import { createStudio } from "../../src/features/demo/studio/studio";
-import { createHealth } from "../../src/features/health/health";
-import { createMixer } from "../../src/features/mixer/mixer";
-import { createObsLink } from "../../src/features/obs";
-import { createOutputs } from "../../src/features/outputs/outputs";
-import { createTestCore } from "../support/app/core";
-import { TEST_CANVAS, testCollections } from "../support/obs/collections";
-import { createEditing } from "../support/obs/fake/editing";
-import { createFaults } from "../support/obs/fake/faults";
-import { createFakeService } from "../support/obs/fake/service";
-
-export const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
+import { openSession } from "../../../src/features/demo/studio/session";
+import { createStudio } from "../../../src/features/demo/studio/studio";
+import { createHealth } from "../../../src/features/health/health";
+import { createMixer } from "../../../src/features/mixer/mixer";
+import { createObsLink } from "../../../src/features/obs";
+import { createOutputs } from "../../../src/features/outputs/outputs";
+import { TEST_CANVAS, testCollections } from "../obs/collections";
+import { createEditing } from "../obs/fake/editing";
+import { createFaults } from "../obs/fake/faults";
+import { createFakeService } from "../obs/fake/service";
+import { pass } from "../waiting";
+import { createTestCore } from "./core";
 
 /** The fake OBS without its socket, so that it runs on a fake clock. */
 function createPc(options) {
