@@ -18,6 +18,12 @@ const SIDES = [
 
 const SteadyList = memo(SourceList);
 
+/** The tally and the picture are drawn first, and the new list right after. */
+function useListedScene(side: Side) {
+  const scene = useScenesState((state) => state[side]);
+  return useDeferredValue(scene) ?? scene;
+}
+
 interface SourcesPanelProps {
   /** Inside a scrolling page it shows the first rows only, and calls this for a scene's full list. */
   onShowAll?: (scene: string) => void;
@@ -30,10 +36,9 @@ export function SourcesPanel({ onShowAll, narrow }: SourcesPanelProps) {
   const [tab, setTab] = useState<Side>("preview");
   const [hasPinsOpen, setPinsOpen] = useState(false);
   const studioMode = useScenesState((state) => state.studioMode);
-  const currentSide = studioMode ? tab : "program";
-  // The tally and the program picture are drawn first, and the new list right after.
-  const side = useDeferredValue(currentSide);
-  const scene = useDeferredValue(useScenesState((state) => state[currentSide]));
+  const side = studioMode ? tab : "program";
+  // Only the scene may lag: a list under the Preview tab must never act on the program.
+  const scene = { preview: useListedScene("preview"), program: useListedScene("program") }[side];
 
   return (
     <>
