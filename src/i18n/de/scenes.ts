@@ -22,7 +22,7 @@ export const scenes: typeof english = {
   holdHint: "Halte eine Karte gedrückt, um die Szene vorzubereiten, ohne sie zu senden.",
   size: { small: "Klein", medium: "Mittel", large: "Groß" },
   hideScenes: "Hilfsszenen ausblenden",
-  hideScenesDetail: "Nur auf diesem Gerät. Die Suche findet sie weiterhin.",
+  hideScenesDetail: "Was du ausschaltest, zeigt dieses Gerät nur in der Suche.",
   listedCount: "{{listed}} von {{all}} Szenen in der Liste",
   list: "{{name}} auflisten",
   notInMultiview: "Nicht im Multiview von OBS",

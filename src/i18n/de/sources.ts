@@ -20,7 +20,7 @@ export const sources: typeof english = {
   parentHidden: "Mit verborgen",
   gone: "Fehlt in {{place}}",
   timing: { atOnce: "Sofort auf Sendung", waits: "Erst mit Übergang", stillOnAir: "Noch auf Sendung" },
-  unairedEdits: "Dieses Bild zeigt Änderungen, die noch nicht auf Sendung sind",
+  unairedEdits: "Zeigt noch nicht gesendete Änderungen",
   loading: "Quellen werden gelesen …",
   none: "Diese Szene ist leer",
   noneDetail: "Füge in OBS eine Quelle hinzu, dann erscheint sie hier.",

@@ -20,7 +20,7 @@ export const scenes = {
   holdHint: "Press and hold a card to see the scene and prepare its sources without airing it.",
   size: { small: "Small", medium: "Medium", large: "Large" },
   hideScenes: "Hide helper scenes",
-  hideScenesDetail: "Only on this device. Search still finds them.",
+  hideScenesDetail: "Switch a scene off to hide it on this device. Search still finds it.",
   listedCount: "{{listed}} of {{all}} scenes are listed",
   list: "List {{name}}",
   notInMultiview: "Not in OBS’s multiview",

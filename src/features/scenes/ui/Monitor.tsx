@@ -63,8 +63,16 @@ export function Monitor({ source, side, caveat, aspect: ownAspect, onAspect, tes
       )}
       {caveat ? (
         <View style={styles.caveat}>
-          <Icon name="warning" color="onAccent" size={15} />
-          <Label size="caption" strong color="onAccent" numberOfLines={2} dense style={styles.caveatText}>
+          {!isSmall && <Icon name="warning" color="onAmber" size={15} />}
+          <Label
+            size="caption"
+            strong
+            color="onAmber"
+            numberOfLines={3}
+            adjustsFontSizeToFit
+            dense
+            style={styles.caveatText}
+          >
             {caveat}
           </Label>
         </View>
@@ -90,12 +98,13 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     alignSelf: "flex-start",
+    flexShrink: 1,
     gap: 6,
     maxWidth: "100%",
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.tag,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.amber,
   },
   caveatText: { flexShrink: 1 },
 }));

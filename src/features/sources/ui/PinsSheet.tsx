@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "../../../app/theme";
-import { DENSE_FONT_SCALE } from "../../../components/Label";
 import { Panel } from "../../../components/Panel";
 import { Sheet } from "../../../components/Sheet";
 import { useSources } from "../hooks";
@@ -15,10 +14,9 @@ const LEAST_ROWS = 3;
 export function PinsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { pins } = useSources();
-  const rowHeight = ROW_HEIGHT * (useWindowDimensions().fontScale > DENSE_FONT_SCALE ? DENSE_FONT_SCALE : 1);
   // Counted once, so that unpinning moves no row under the finger.
   const [count] = useState(() => pins.store.getState().length);
-  const flexBasis = count > 0 ? Math.max(count, LEAST_ROWS) * rowHeight + space.xl : "auto";
+  const flexBasis = count > 0 ? Math.max(count, LEAST_ROWS) * ROW_HEIGHT + space.xl : "auto";
   return (
     <Sheet
       roomy="fitted"

@@ -98,7 +98,7 @@ export const SourceRow = memo(function SourceRow({
       <Tappable {...(opensUp ? expand : inspect)} accessibilityHint={note.text} style={styles.body}>
         {!isDraggable && !opensUp && icon}
         <View style={styles.texts}>
-          <Label dense={narrow} strong color={isOnAir ? "ink" : "quiet"} numberOfLines={note.text ? 1 : 2}>
+          <Label dense strong color={isOnAir ? "ink" : "quiet"} numberOfLines={note.text ? 1 : 2}>
             {row.name}
           </Label>
           {note.text ? (
