@@ -9,14 +9,15 @@ type RoomLayout = Record<"stage" | "scenes" | "sources" | "mixer" | "chat", Box>
 
 export const GAP = 12;
 export const TRANSITION_WIDTH = 112;
-/** The header and two rows of cards, or three of small ones. */
-const LEAST_SCENES_HEIGHT = 252;
 /** Three portrait cards. */
 const LEAST_SCENES_WIDTH = 264;
 const THREE_CHANNELS_HEIGHT = 220;
 
 const clamp = (value: number, least: number, most: number) =>
   Math.round(Math.min(most, Math.max(least, value)));
+
+/** The header and three rows of small cards, which grow with the panel until another column fits. */
+const leastScenesHeight = (width: number) => clamp(118 + width * 0.32, 240, 262);
 
 function splitRight(box: Box, width: number): [Box, Box] {
   return [
@@ -50,7 +51,10 @@ function splitStage(box: Box, aspect: number, studioMode: boolean) {
     return splitRight(box, Math.round(beside));
   }
   const pictureWidth = studioMode ? (box.width - TRANSITION_WIDTH - 2 * GAP) / 2 : box.width;
-  const most = Math.min(box.height * (studioMode ? 0.42 : 0.55), box.height - LEAST_SCENES_HEIGHT - GAP);
+  const most = Math.min(
+    box.height * (studioMode ? 0.42 : 0.55),
+    box.height - leastScenesHeight(box.width) - GAP,
+  );
   return splitTop(box, clamp(Math.min(pictureWidth / aspect, most), 120, box.height / 1.8));
 }
 
