@@ -9,6 +9,11 @@ jest.mock("@react-native-community/netinfo", () =>
 // Each Skia element becomes a view of its name. Skia's own mock draws no more, and is slow to load.
 jest.mock("@shopify/react-native-skia", () => new Proxy({}, { get: (_exports, name) => name }));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+// An empty keychain answers null, where Expo's mock answers nothing.
+jest.mock("expo-secure-store", () => ({
+  ...jest.requireActual("expo-secure-store"),
+  getItemAsync: async () => null,
+}));
 // A device on no Wi-Fi, which has no network to search.
 jest.mock("expo-network", () => ({ getIpAddressAsync: async () => "0.0.0.0" }));
 jest.mock("expo-camera", () => ({

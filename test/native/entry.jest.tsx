@@ -28,7 +28,7 @@ const picturesIn = (view) =>
 
 it("runs the demo's control room on a tablet", async () => {
   await launch(TABLET);
-  await tap("Try demo", "Pin Webcam");
+  await tap("Try demo", "Unpin Webcam", "Pin Webcam");
   expect(control("Unpin Webcam")).toBeOnTheScreen();
   expect(control("Show Webcam")).toBeChecked();
   await tap("Show Webcam");
