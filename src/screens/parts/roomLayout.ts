@@ -11,6 +11,8 @@ export const GAP = 12;
 export const TRANSITION_WIDTH = 112;
 /** Three portrait cards. */
 const LEAST_SCENES_WIDTH = 264;
+/** The link banner lies over the stage, and needs this much. */
+const LEAST_STAGE_WIDTH = 230;
 const THREE_CHANNELS_HEIGHT = 220;
 
 const clamp = (value: number, least: number, most: number) =>
@@ -46,10 +48,11 @@ function landscapeColumns({ width, height }: Size) {
 
 /** The pictures take their canvas's shape, as far as that leaves room for the scenes below or beside. */
 function splitStage(box: Box, aspect: number, studioMode: boolean) {
-  if (aspect < 1 && !studioMode) {
-    const beside = Math.max(box.width - GAP - box.height * aspect, box.width / 2, LEAST_SCENES_WIDTH);
-    return splitRight(box, Math.round(beside));
-  }
+  const widthBeside = Math.round(
+    Math.min(box.height * aspect, box.width / 2, box.width - GAP - LEAST_SCENES_WIDTH),
+  );
+  if (aspect < 1 && !studioMode && widthBeside >= LEAST_STAGE_WIDTH)
+    return splitRight(box, box.width - GAP - widthBeside);
   const pictureWidth = studioMode ? (box.width - TRANSITION_WIDTH - 2 * GAP) / 2 : box.width;
   const most = Math.min(
     box.height * (studioMode ? 0.42 : 0.55),
