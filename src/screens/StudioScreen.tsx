@@ -8,6 +8,7 @@ import { MoreOutputsButton } from "../features/outputs";
 import { ScenesPanel, StudioModeSwitch } from "../features/scenes";
 import { SceneSheet, SourcesPanel } from "../features/sources";
 import { useFormFactor } from "../shared/formFactor";
+import { useKeyboardOpen } from "../shared/useKeyboardOpen";
 import { CardRow } from "./parts/CardRow";
 import { LivePage } from "./parts/LivePage";
 import { Stage } from "./parts/Stage";
@@ -27,10 +28,12 @@ function Bar() {
 export function StudioScreen() {
   const { isLandscape } = useFormFactor();
   const [openScene, setOpenScene] = useState<string | null>(null);
+  // On a small phone the picture and the keyboard would leave no room for search results.
+  const makesRoom = useKeyboardOpen() && !isLandscape;
   return (
     <LivePage bar={<Bar />}>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-        <View style={isLandscape ? styles.stageBeside : styles.stageAbove}>
+        <View style={[isLandscape ? styles.stageBeside : styles.stageAbove, makesRoom && styles.away]}>
           <Stage narrow />
         </View>
         <ScrollView
@@ -61,6 +64,7 @@ export function StudioScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: "row" },
+  away: { display: "none" },
   stageAbove: { padding: space.md },
   stageBeside: { flex: 1, justifyContent: "center", padding: space.md, paddingRight: 0 },
   panels: { gap: space.md, padding: space.md, paddingTop: 0 },

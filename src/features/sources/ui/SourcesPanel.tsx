@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../app/theme";
@@ -18,10 +18,16 @@ const SIDES = [
 
 const SteadyList = memo(SourceList);
 
-/** The tally and the picture are drawn first, and the new list right after. */
+/** The tally and the picture are drawn first, and the new list a frame later. */
 function useListedScene(side: Side) {
   const scene = useScenesState((state) => state[side]);
-  return useDeferredValue(scene) ?? scene;
+  const [listed, setListed] = useState(scene);
+  // Not useDeferredValue: pictures and chat keep interrupting it, and the old scene's eyes stay tappable.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setListed(scene));
+    return () => cancelAnimationFrame(frame);
+  }, [scene]);
+  return listed ?? scene;
 }
 
 interface SourcesPanelProps {
