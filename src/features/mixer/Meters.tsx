@@ -28,20 +28,17 @@ interface MeterProps {
   row: number;
   width: number;
   lengths: SharedValue<Lengths>;
-  /** A muted meter has this one colour instead of the zones. */
-  dimColor: string | undefined;
 }
 
-function Meter({ row, width, lengths, dimColor }: MeterProps) {
+function Meter({ row, width, lengths }: MeterProps) {
   const barWidth = useDerivedValue(() => lengths.get()[row]?.bar ?? 0);
   const peakX = useDerivedValue(() => (lengths.get()[row]?.peak ?? 0) - PEAK_WIDTH);
   const y = row * ROW_HEIGHT;
   return (
-    <Group color={dimColor ?? healthy} opacity={dimColor ? 0.35 : 1}>
-      {!dimColor && <LinearGradient start={{ x: 0, y: 0 }} end={{ x: width, y: 0 }} {...ZONES} />}
+    <>
       <RoundedRect x={0} y={y} width={barWidth} height={TRACK_HEIGHT} r={TRACK_HEIGHT / 2} />
       <Rect x={peakX} y={y} width={PEAK_WIDTH} height={TRACK_HEIGHT} />
-    </Group>
+    </>
   );
 }
 
@@ -68,15 +65,25 @@ export function Meters({ names, firstRow, width }: MetersProps) {
   });
   useEffect(() => watchLevels((levels) => draw(levels)), [watchLevels]);
 
+  const metersOf = (muted: boolean) =>
+    mutes.map(
+      (isMuted = false, row) =>
+        isMuted === muted && <Meter key={row} row={row} width={width} lengths={lengths} />,
+    );
+
   return (
     <Drawing
       width={width}
       height={(names.length - 1) * ROW_HEIGHT + TRACK_HEIGHT}
       style={{ position: "absolute", top: firstRow * ROW_HEIGHT + TRACK.top, left: TRACK.left }}
     >
-      {mutes.map((isMuted, row) => (
-        <Meter key={row} row={row} width={width} lengths={lengths} dimColor={isMuted ? quiet : undefined} />
-      ))}
+      <Group>
+        <LinearGradient start={{ x: 0, y: 0 }} end={{ x: width, y: 0 }} {...ZONES} />
+        {metersOf(false)}
+      </Group>
+      <Group color={quiet} opacity={0.35}>
+        {metersOf(true)}
+      </Group>
     </Drawing>
   );
 }
