@@ -26,11 +26,10 @@ type Lengths = { bar: number; peak: number }[];
 
 interface MeterProps {
   row: number;
-  width: number;
   lengths: SharedValue<Lengths>;
 }
 
-function Meter({ row, width, lengths }: MeterProps) {
+function Meter({ row, lengths }: MeterProps) {
   const barWidth = useDerivedValue(() => lengths.get()[row]?.bar ?? 0);
   const peakX = useDerivedValue(() => (lengths.get()[row]?.peak ?? 0) - PEAK_WIDTH);
   const y = row * ROW_HEIGHT;
@@ -66,10 +65,7 @@ export function Meters({ names, firstRow, width }: MetersProps) {
   useEffect(() => watchLevels((levels) => draw(levels)), [watchLevels]);
 
   const metersOf = (muted: boolean) =>
-    mutes.map(
-      (isMuted = false, row) =>
-        isMuted === muted && <Meter key={row} row={row} width={width} lengths={lengths} />,
-    );
+    mutes.map((isMuted = false, row) => isMuted === muted && <Meter key={row} row={row} lengths={lengths} />);
 
   return (
     <Drawing
