@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import getPort from "get-port";
 import { dialObs, type ObsSession } from "../../../../src/features/obs";
 import { TEST_CANVAS } from "../collections";
@@ -10,6 +11,9 @@ import { writeConfiguration } from "./configuration";
 import { filmOutput } from "./filming";
 import { launchObs, startDisplay } from "./processes";
 import { createSink } from "./sink";
+
+/** OBS gives no warning of a quit, so reads that its last change set off must be over, as with a person. */
+const REACH_FOR_QUIT_MS = 600;
 
 /**
  * A headless OBS Studio on the test collections. It needs Linux with obs, Xvfb, Mesa and ffmpeg.
@@ -33,7 +37,7 @@ export async function startRealObs(options: ObsOptions = {}) {
   async function quit() {
     const closing = running;
     running = undefined;
-    await closing?.quit();
+    if (closing) await sleep(REACH_FOR_QUIT_MS).then(closing.quit);
   }
 
   const stop = () =>
