@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { connect } from "node:net";
 import { CLOSE_CODES } from "@scenelamp/contract/socket";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 import { inTransaction, openDatabase } from "../../server/src/database";
@@ -86,6 +88,21 @@ it("finishes a request that is under way when it shuts down", async () => {
   const answer = await leaving.request("POST", "/auth/login", { body: { email: newAddress() } });
   expect([answer.status, answer.headers.get("connection")]).toEqual([202, "close"]);
   await stopped;
+});
+
+it.each([
+  ["nothing, as on a browser's spare connection", ""],
+  ["half a request", "GET /health HTTP/1.1\r\n"],
+  ["a request and half of the next", "GET /health HTTP/1.1\r\nHost: a\r\n\r\nGET /health HTTP/1.1\r\n"],
+])("shuts down without waiting for a client that has sent %s", async (_, sent) => {
+  const leaving = await server.startTwin();
+  const client = connect(Number(new URL(leaving.url).port), "127.0.0.1").resume();
+  onTestFinished(() => void client.destroy());
+  await once(client, "connect");
+  client.write(sent);
+  await leaving.request("GET", "/health");
+  await leaving.pause();
+  await eventually(() => expect(client.closed).toBe(true));
 });
 
 it("deletes an account in the middle of its saves, and tells those that come too late", async () => {

@@ -7,6 +7,7 @@ import type { App } from "../context";
 import type { HttpConfig } from "./config";
 import { answerError } from "./errors";
 import { logSerializers, type LogStream } from "./logging";
+import { hangUpAtShutdown } from "./shutdown";
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 
@@ -27,19 +28,6 @@ const contentPolicy = (publicUrl: string) => ({
   },
 });
 
-/** Node closes only idle connections at a shutdown. A busy one would be kept alive, and hold it up. */
-function hangUpAfterLastAnswers(app: App) {
-  let isClosing = false;
-  app.addHook("preClose", (done) => {
-    isClosing = true;
-    done();
-  });
-  app.addHook("onSend", (_request, reply, _payload, done) => {
-    if (isClosing) reply.header("connection", "close");
-    done();
-  });
-}
-
 export async function createApp(config: Omit<HttpConfig, "HOST" | "PORT">, stream: LogStream): Promise<App> {
   const app = fastify({
     logger: { level: config.LOG_LEVEL, stream, serializers: logSerializers },
@@ -58,7 +46,7 @@ export async function createApp(config: Omit<HttpConfig, "HOST" | "PORT">, strea
     done();
   });
   app.addHook("onRequest", allowEmptyBody);
-  hangUpAfterLastAnswers(app);
+  hangUpAtShutdown(app);
   await app.register(cookie);
   await app.register(helmet, {
     contentSecurityPolicy: contentPolicy(config.PUBLIC_URL),
