@@ -1,6 +1,6 @@
-import getPort from "get-port";
 import { expect, it, onTestFinished, vi } from "vitest";
 import { startDevServer } from "../../dev/server";
+import { reservePort } from "../support/loopback";
 import { dropDatabase, newDatabaseName } from "../support/server/database";
 import { deletion } from "../support/server/edits";
 import { signedIn } from "../support/server/people";
@@ -9,7 +9,7 @@ import { visitor } from "../support/server/visitor";
 it("prints the sample account's code, and keeps its edits over a restart", async () => {
   const printed = [];
   const options = {
-    port: await getPort({ host: "127.0.0.1" }),
+    port: await reservePort(),
     database: newDatabaseName(),
     print: (text) => printed.push({ text, to: text.match(/Mail to (\S+):/)[1] }),
   };
@@ -28,7 +28,7 @@ it("prints the sample account's code, and keeps its edits over a restart", async
 });
 
 it("says which address it tried and what to do when PostgreSQL does not answer", async () => {
-  const address = `127.0.0.1:${await getPort({ host: "127.0.0.1" })}`;
+  const address = `127.0.0.1:${await reservePort()}`;
   vi.stubEnv("DATABASE_URL", `postgres://someone@${address}/any`);
   onTestFinished(() => vi.unstubAllEnvs());
   await expect(startDevServer()).rejects.toThrow(new RegExp(`${address}[^]*createuser --createdb`));

@@ -102,7 +102,7 @@ it.each([
   client.write(sent);
   await leaving.request("GET", "/health");
   await leaving.pause();
-  await eventually(() => expect(client.closed).toBe(true));
+  await eventually(() => client.closed).toBe(true);
 });
 
 it("deletes an account in the middle of its saves, and tells those that come too late", async () => {

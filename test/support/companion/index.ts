@@ -4,6 +4,7 @@ import { dirname, join } from "node:path";
 import { openConfig } from "../../../companion/src/config";
 import { createCompanionServer } from "../../../companion/src/server";
 import { lanCompanion } from "../../../src/features/companion/client";
+import { reservePort } from "../loopback";
 
 export const TRACK = { title: "Lanterns at Dusk", artist: "The Quiet Harbour", album: "", isPlaying: true };
 
@@ -61,6 +62,7 @@ export async function startCompanion({ hueTrust = { roots: [] }, name = "Studio 
   const home = await realpath(await mkdtemp(join(tmpdir(), "scenelamp-companion-")));
   const desktop = createRecordingDesktop();
   const clock = { now: Date.now() };
+  const port = await reservePort();
   let app;
 
   async function addFile(...parts) {
@@ -70,15 +72,14 @@ export async function startCompanion({ hueTrust = { roots: [] }, name = "Studio 
     return file;
   }
 
-  async function listen(port) {
+  async function listen() {
     const config = await openConfig(home, [join(home, "Music")]);
     app = createCompanionServer({ name, config, desktop, hueTrust, now: () => clock.now });
     await app.listen({ host: "127.0.0.1", port });
-    return app.server.address().port;
   }
 
   const horn = await addFile("Music", "Air horn.mp3");
-  const port = await listen(0);
+  await listen();
   return {
     ...atCompanion(port),
     home,
@@ -88,7 +89,7 @@ export async function startCompanion({ hueTrust = { roots: [] }, name = "Studio 
     addFile,
     inject: (request) => app.inject(request),
     quit: () => app.close(),
-    restart: () => app.close().then(() => listen(port)),
+    restart: () => app.close().then(listen),
     stop: () => app.close().then(() => rm(home, { recursive: true })),
   };
 }

@@ -1,9 +1,9 @@
 import { join } from "node:path";
-import getPort from "get-port";
 import { launchServer } from "../../../dev/server/launch";
 import { startMailCatcher } from "../../../dev/server/mailCatcher";
 import { prepareDatabase } from "../../../dev/server/postgres";
 import { setPlan } from "../../../server/src/accounts/plans";
+import { reservePort } from "../loopback";
 import { movableClock } from "./clock";
 import { cutConnections, dropDatabase, newDatabaseName } from "./database";
 import { visitor } from "./visitor";
@@ -40,7 +40,7 @@ export async function startServer(overrides = {}) {
       ...services,
       ...own,
       config: { ...services.config, ...own.config },
-      port: await getPort({ host: "127.0.0.1" }),
+      port: await reservePort(),
     };
     let running = await launchServer(launch);
     const instance = {
