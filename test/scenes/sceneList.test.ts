@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { columnsFor, hiddenNames, overviewColumns, searchNames } from "../../src/features/scenes/sceneList";
+import { columnsFor, hiddenNames, overviewGrid, searchNames } from "../../src/features/scenes/sceneList";
 import { startShow } from "../support/app/show";
 import { eventually } from "../support/waiting";
 
@@ -21,10 +21,16 @@ test("portrait cards get more columns and ultrawide ones fewer", () => {
   expect(["small", "large"].map((size) => columnsFor(500, size, 16 / 9))).toEqual([5, 2]);
 });
 
+const overviewIn = (height, canvasAspect) =>
+  overviewGrid(418, canvasAspect, (width, aspect) => Math.floor(height / (width / aspect + 29)));
+
 test("small cards get narrower until a dozen are in view, as far as a thumb allows", () => {
-  const columnsIn = (height) =>
-    overviewColumns(418, 16 / 9, (width) => Math.floor(height / ((width * 9) / 16 + 29)));
-  expect([400, 260, 220, 60].map(columnsIn)).toEqual([4, 4, 5, 5]);
+  expect([400, 260, 220, 60].map((height) => overviewIn(height, 16 / 9).columns)).toEqual([4, 4, 5, 5]);
+});
+
+test("small cards of a tall canvas are cropped no more than a dozen need", () => {
+  expect([400, 260, 220].map((height) => overviewIn(height, 9 / 16).aspect)).toEqual([1, 4 / 3, 16 / 9]);
+  expect(overviewIn(60, 32 / 9).aspect).toBe(32 / 9);
 });
 
 test("a hidden scene stays hidden through renames and a relaunch, and can come back", async () => {

@@ -48,7 +48,7 @@ export function Deck() {
                 names={listed}
                 cardWidth={scenesWidth}
                 across={1}
-                cropped
+                leastAspect={1}
                 inset={RING_WIDTH}
                 onOpen={setOpenScene}
               />

@@ -9,25 +9,30 @@ import { SceneCard, sceneCardHeight } from "./SceneCard";
 
 export const ROW_GAP = 8;
 
-export const useCardAspect = (cropped?: boolean) =>
-  useScenesState(({ aspect }) => (cropped ? Math.max(1, aspect) : aspect));
-
 interface SceneGridProps {
   names: string[];
   cardWidth: number;
   /** Cards side by side in each row or, on a sideways shelf, one above the other. */
   across: number;
   sideways?: boolean;
-  /** Crops a portrait canvas to a square, where its cards would be too tall to choose from. */
-  cropped?: boolean;
+  /** Crops a taller canvas to this shape, where its cards would be too tall to choose from. */
+  leastAspect?: number;
   /** The room at the left and right, at least enough for a card's ring. */
   inset: number;
   onOpen?: (name: string) => void;
 }
 
 /** Scrolling scene cards, of which only those in view cost screenshots. */
-export function SceneGrid({ names, cardWidth, across, sideways, cropped, inset, onOpen }: SceneGridProps) {
-  const aspect = useCardAspect(cropped);
+export function SceneGrid({
+  names,
+  cardWidth,
+  across,
+  sideways,
+  leastAspect = 0,
+  inset,
+  onOpen,
+}: SceneGridProps) {
+  const aspect = useScenesState((state) => Math.max(leastAspect, state.aspect));
   const { scrollProps, shows } = useScrollWindow(sideways);
   const rowHeight = sceneCardHeight(cardWidth, aspect, useWindowDimensions().fontScale) + ROW_GAP;
   const length = sideways ? cardWidth + CARD_GAP : rowHeight;

@@ -10,9 +10,9 @@ import { Placeholder } from "../../../components/Placeholder";
 import { useSize } from "../../../shared/useSize";
 import { useObsReady } from "../../obs";
 import { useSceneNames, useScenes, useScenesState } from "../hooks";
-import { cardWidthFor, columnsFor, overviewColumns, searchNames } from "../sceneList";
+import { cardWidthFor, columnsFor, overviewGrid, searchNames } from "../sceneList";
 import { sceneCardHeight } from "./SceneCard";
-import { ROW_GAP, SceneGrid, useCardAspect } from "./SceneGrid";
+import { ROW_GAP, SceneGrid } from "./SceneGrid";
 import { SceneOptionsSheet } from "./SceneOptionsSheet";
 
 /** On a shelf the next cards peek in, which shows that it scrolls. */
@@ -64,19 +64,19 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
   const [typed, setTyped] = useState<string | null>(null);
   const [hasOptionsOpen, setOptionsOpen] = useState(false);
   const { cardSize } = useStore(useScenes().view);
-  const isSmall = cardSize === "small";
-  const aspect = useCardAspect(isSmall);
+  const canvasAspect = useScenesState((state) => state.aspect);
   const { all, listed, hidden } = useSceneNames();
   const query = typed?.trim();
   // A search also finds hidden scenes, which is the quick way to one.
   const names = useMemo(() => (query ? searchNames(all, query) : listed), [all, listed, query]);
   const room = width - 2 * space.md - (inline ? SHELF_PEEK : 0);
-  const rowsInView = (cardWidth: number) =>
-    Math.floor(
-      (height - PANEL_HEADER_HEIGHT + space.xs) / (sceneCardHeight(cardWidth, aspect, fontScale) + ROW_GAP),
-    );
-  const columns =
-    isSmall && !inline ? overviewColumns(room, aspect, rowsInView) : columnsFor(room, cardSize, aspect);
+  const gridHeight = inline ? Infinity : height - PANEL_HEADER_HEIGHT + space.xs;
+  const rowsInView = (cardWidth: number, aspect: number) =>
+    Math.floor(gridHeight / (sceneCardHeight(cardWidth, aspect, fontScale) + ROW_GAP));
+  const { columns, aspect } =
+    cardSize === "small"
+      ? overviewGrid(room, canvasAspect, rowsInView)
+      : { columns: columnsFor(room, cardSize, canvasAspect), aspect: canvasAspect };
 
   return (
     <View onLayout={onLayout} style={!inline && styles.fill}>
@@ -117,7 +117,7 @@ export function ScenesPanel({ onOpen, inline }: ScenesPanelProps) {
           cardWidth={cardWidthFor(room, columns)}
           across={inline ? Math.min(SHELF_ROWS, columns) : columns}
           sideways={inline}
-          cropped={isSmall}
+          leastAspect={aspect}
           inset={space.md}
           onOpen={onOpen}
         />
