@@ -9,6 +9,7 @@ import { OutputButtons } from "../features/outputs";
 import { ScenesPanel, StudioModeSwitch, useScenesState } from "../features/scenes";
 import { SceneSheet, SourcesPanel } from "../features/sources";
 import { useFormFactor } from "../shared/formFactor";
+import { useKeyboardOpen } from "../shared/useKeyboardOpen";
 import { useSize } from "../shared/useSize";
 import { CardRow } from "./parts/CardRow";
 import { LivePage } from "./parts/LivePage";
@@ -40,7 +41,8 @@ export function ControlRoomScreen() {
   const [openScene, setOpenScene] = useState<string | null>(null);
   const aspect = useScenesState((state) => state.aspect);
   const studioMode = useScenesState((state) => state.studioMode);
-  const layout = roomLayout(size, isLandscape, aspect, studioMode);
+  const isTyping = useKeyboardOpen();
+  const layout = roomLayout(size, { isLandscape, aspect, studioMode, isTyping });
 
   return (
     <LivePage bar={<Bar />}>
@@ -64,7 +66,9 @@ export function ControlRoomScreen() {
             </>
           )}
         </View>
-        <CardRow wraps={!isLandscape} />
+        <View style={isTyping && styles.folded}>
+          <CardRow wraps={!isLandscape} />
+        </View>
       </View>
       {openScene !== null && <SceneSheet scene={openScene} onClose={() => setOpenScene(null)} />}
     </LivePage>
@@ -76,4 +80,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   room: { flex: 1, gap: GAP, padding: GAP },
   placed: { position: "absolute" },
+  // Not display: none, under which iOS would also close a card's open sheet.
+  folded: { height: 0, marginTop: -GAP, overflow: "hidden" },
 });

@@ -20,7 +20,7 @@ test("on any tablet and canvas, the panels stay in the room, apart, and large en
       fc.constantFrom(9 / 16, 4 / 3, 16 / 9, 32 / 9),
       fc.boolean(),
       ({ isLandscape, ...size }, aspect, studioMode) => {
-        const boxes = Object.values(roomLayout(size, isLandscape, aspect, studioMode));
+        const boxes = Object.values(roomLayout(size, { isLandscape, aspect, studioMode, isTyping: false }));
         for (const box of boxes) {
           expect(box.width).toBeGreaterThanOrEqual(200);
           expect(box.height).toBeGreaterThanOrEqual(90);
@@ -33,3 +33,26 @@ test("on any tablet and canvas, the panels stay in the room, apart, and large en
     { seed: 4455, numRuns: 500 },
   );
 });
+
+const USUAL = { isLandscape: true, aspect: 16 / 9, studioMode: false, isTyping: false };
+
+test.each([
+  [{ width: 1000, height: 568 }, true],
+  [{ width: 1156, height: 620 }, true],
+  [{ width: 796, height: 980 }, false],
+])("in a room of %j, a portrait picture stands upright beside the scenes", (size, isLandscape) => {
+  const { stage, scenes } = roomLayout(size, { ...USUAL, isLandscape, aspect: 9 / 16 });
+  expect(stage.width / stage.height).toBeLessThan(0.7);
+  expect(scenes.top).toBe(0);
+});
+
+test.each([false, true])(
+  "over a keyboard, scenes, chat and the pictures keep their room (studio mode: %s)",
+  (studioMode) => {
+    const typing = { ...USUAL, studioMode, isTyping: true };
+    const { stage, scenes, chat } = roomLayout({ width: 876, height: 220 }, typing);
+    expect([stage.height, scenes.height, chat.height]).toEqual([220, 220, 220]);
+    expect(scenes.width).toBeGreaterThanOrEqual(236);
+    expect(roomLayout({ width: 1000, height: 560 }, typing).mixer.height).toBeGreaterThan(0);
+  },
+);
