@@ -40,6 +40,7 @@ export const sources: typeof english = {
     overtaken: "Das Programm hat gewechselt, deshalb bleibt „{{name}}“ unverändert.",
   },
   usedIn: "Verwendet in",
+  onProgram: "Im Programm",
   unused: "Keine Szene verwendet diese Quelle mehr",
   unusedDetail:
     "Sie funktioniert hier wieder, sobald du sie in OBS hinzufügst. Tippe auf den Stern, um sie zu lösen.",

@@ -37,6 +37,7 @@ export const sources = {
     overtaken: "The program changed, so “{{name}}” was left as it was.",
   },
   usedIn: "Used in",
+  onProgram: "On program",
   unused: "No scene uses this source any more",
   unusedDetail: "Its pin works again once you add it back in OBS. Tap the star to remove the pin.",
   hideEverywhere: "Hide in every scene",

@@ -1,5 +1,7 @@
+import { View } from "react-native";
 import { radius, themedStyles } from "../../../app/theme";
-import { IconButton } from "../../../components/Button";
+import { Icon } from "../../../components/Icon";
+import { Tappable } from "../../../components/Tappable";
 import { useObsReady } from "../../obs";
 
 interface EyeProps {
@@ -14,20 +16,31 @@ export function Eye({ label, isShown, isMasked, onPress }: EyeProps) {
   const styles = useStyles();
   const isLit = isShown && !isMasked;
   return (
-    <IconButton
+    <Tappable
       role="switch"
       aria-checked={isShown}
       label={label}
-      icon={isShown ? "eye" : "eye-off-outline"}
-      color={isLit ? "onAccent" : "quiet"}
-      fill={isLit ? "accent" : "well"}
       disabled={!useObsReady()}
       onPress={onPress}
-      style={isShown && isMasked && styles.masked}
-    />
+      style={styles.target}
+    >
+      <View style={[styles.face, isShown && (isMasked ? styles.masked : styles.lit)]}>
+        <Icon name={isShown ? "eye" : "eye-off-outline"} color={isLit ? "onAccent" : "quiet"} />
+      </View>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  masked: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.accent, borderRadius: radius.control },
+  target: { justifyContent: "center", borderRadius: radius.control },
+  // Lower than the target, so that a column of lit eyes does not run together.
+  face: {
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    backgroundColor: colors.well,
+  },
+  lit: { backgroundColor: colors.accent },
+  masked: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.accent },
 }));

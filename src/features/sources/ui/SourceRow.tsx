@@ -58,6 +58,8 @@ export const SourceRow = memo(function SourceRow({
     "aria-expanded": isExpanded,
     onPress: () => actions.expand(row.rowKey),
     onLongPress: inspect.onPress,
+    accessibilityActions: [{ name: "details", label: inspect.label }],
+    onAccessibilityAction: inspect.onPress,
   };
 
   const icon = !narrow && (

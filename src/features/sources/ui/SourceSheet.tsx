@@ -6,7 +6,7 @@ import { Notice } from "../../../components/Notice";
 import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import { useObsReady } from "../../obs";
-import { useSceneNames } from "../../scenes";
+import { useSceneNames, useScenesState } from "../../scenes";
 import { useSideView, useSources } from "../hooks";
 import { keyOf } from "../state";
 import { usesOf, withAncestors } from "../tree";
@@ -23,6 +23,7 @@ export function SourceSheet({ source: openedAs, onClose }: { source: string; onC
   const sources = useSources();
   const { containers } = useSideView("program");
   const { all: scenes } = useSceneNames();
+  const program = useScenesState((state) => state.program);
   const { change, question } = useReairConsent();
   const isReady = useObsReady();
   const undoable = useStore(sources.undoable).get(source);
@@ -78,19 +79,24 @@ export function SourceSheet({ source: openedAs, onClose }: { source: string; onC
           const holders = withAncestors(containers, use.container);
           const outer = scenes.filter((scene) => scene !== use.container && holders.has(scene));
           const copies = uses.filter(({ container }) => container === use.container);
+          const copy = copies.indexOf(use) + 1;
+          const name = copies.length > 1 ? `${source} ${copy}` : source;
+          const isOnProgram = program !== null && holders.has(program);
           const notes = [
-            copies.length > 1 && t("sources.copy", { copy: copies.indexOf(use) + 1, copies: copies.length }),
+            isOnProgram && t("sources.onProgram"),
+            copies.length > 1 && t("sources.copy", { copy, copies: copies.length }),
             outer.length > 0 && t("sources.place", { place: outer.join(", ") }),
           ];
           return (
             <Row
               key={keyOf(use)}
               icon={scenes.includes(use.container) ? "image" : "folder"}
+              iconColor={isOnProgram ? "danger" : "accent"}
               title={use.container}
               detail={notes.filter(Boolean).join(" · ")}
               trailing={
                 <Eye
-                  label={t("sources.showIn", { name: source, place: use.container })}
+                  label={t("sources.showIn", { name, place: use.container })}
                   isShown={use.isShown}
                   onPress={() => change({ ...onProgram, isShown: !use.isShown, addresses: [use] })}
                 />
