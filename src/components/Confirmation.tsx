@@ -14,6 +14,8 @@ interface ConfirmationProps {
   busy?: boolean;
   onConfirm: () => unknown;
   onCancel: () => void;
+  /** For Back or a tap outside, where the cancel button is an answer of its own. */
+  onDismiss?: () => void;
 }
 
 /** A question before a step that is hard to take back. It shows for as long as it is rendered. */
@@ -26,11 +28,12 @@ export function Confirmation({
   busy,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
 }: ConfirmationProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay label={title} onDismiss={onCancel}>
+    <Overlay label={title} onDismiss={onDismiss}>
       <ScrollView alwaysBounceVertical={false} style={styles.card} contentContainerStyle={styles.content}>
         <Label role="heading" size="heading">
           {title}

@@ -80,6 +80,10 @@ test("a PC with a new address gets its password only once the user agrees", asyn
     await expect(rowOf(page, after)).toBeVisible();
     await button(page, "Scan QR code").tap();
     await button(page, "Show it a code").tap();
+    await expect(button(page, "It is another PC")).toBeVisible();
+    // A tap beside the question is no answer, so it is asked again.
+    await page.touchscreen.tap(10, 400);
+    await button(page, "Connect").tap();
     await button(page, `Move to ${newHost}`).tap();
     await button(page, "Gameplay").tap();
     await expect(button(page, "Unpin Webcam")).toBeVisible();

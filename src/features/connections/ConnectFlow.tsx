@@ -105,7 +105,13 @@ export function ConnectFlow({ onConnected }: { onConnected: () => void }) {
         />
         <ScanButton onScanned={submit} />
       </Group>
-      {offered && <MoveQuestion move={offered} onAnswer={(isSamePc) => answerMove(offered, isSamePc)} />}
+      {offered && (
+        <MoveQuestion
+          move={offered}
+          onAnswer={(isSamePc) => answerMove(offered, isSamePc)}
+          onDismiss={() => setOffered(null)}
+        />
+      )}
     </>
   );
 }

@@ -16,10 +16,21 @@ function useMoveWords({ connection, to }: Move) {
   };
 }
 
+interface MoveQuestionProps {
+  move: Move;
+  onAnswer: (isSamePc: boolean) => void;
+  onDismiss: () => void;
+}
+
 /** A saved password goes to a new address only through this question or the offer below. */
-export function MoveQuestion({ move, onAnswer }: { move: Move; onAnswer: (isSamePc: boolean) => void }) {
+export function MoveQuestion({ move, onAnswer, onDismiss }: MoveQuestionProps) {
   return (
-    <Confirmation {...useMoveWords(move)} onConfirm={() => onAnswer(true)} onCancel={() => onAnswer(false)} />
+    <Confirmation
+      {...useMoveWords(move)}
+      onConfirm={() => onAnswer(true)}
+      onCancel={() => onAnswer(false)}
+      onDismiss={onDismiss}
+    />
   );
 }
 
