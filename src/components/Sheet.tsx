@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, space, themedStyles } from "../app/theme";
 import { useFormFactor } from "../shared/formFactor";
+import { useKeyboardOpen } from "../shared/useKeyboardOpen";
 import { IconButton } from "./Button";
 import { Confirmation } from "./Confirmation";
 import { CrashGuard } from "./CrashGuard";
@@ -32,6 +33,9 @@ export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, childr
   const styles = useStyles();
   const { isTablet, isLandscape } = useFormFactor();
   const { bottom } = useSafeAreaInsets();
+  const isTyping = useKeyboardOpen();
+  // Over the keyboard, a phone on its side has room for the field alone.
+  const isCramped = isTyping && isLandscape && !isTablet;
   const [isAsking, setAsking] = useState(false);
   const close = () => (unsaved ? setAsking(true) : onClose());
 
@@ -42,7 +46,7 @@ export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, childr
           styles.sheet,
           roomy && roomy !== "fitted" && styles.tall,
           roomy === true && isLandscape && styles.wide,
-          !isTablet && [styles.docked, { paddingBottom: bottom }],
+          !isTablet && [styles.docked, { paddingBottom: isTyping ? 0 : bottom }],
         ]}
       >
         <View style={styles.header}>
@@ -71,7 +75,7 @@ export function Sheet({ title, subtitle, onClose, unsaved, roomy, footer, childr
             </ScrollView>
           )}
         </CrashGuard>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && !isCramped ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {isAsking && (
         <Confirmation
@@ -109,7 +113,7 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: space.lg,
     backgroundColor: colors.panel,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 3 },
   content: { gap: space.lg, padding: space.lg },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { radius, space, themedStyles } from "../app/theme";
 import { useCore } from "../shared/core";
 import type { ShownToast } from "../shared/toasts";
+import { useKeyboardOpen } from "../shared/useKeyboardOpen";
 import { Button, IconButton } from "./Button";
 import { Icon } from "./Icon";
 import { Label } from "./Label";
@@ -45,6 +46,8 @@ export function ToastHost({ place = "bottom" }: { place?: "top" | "aboveFooter" 
   const shown = useStore(useCore().toasts.store, (state) => state.shown);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // The keyboard would cover any other place.
+  const freePlace = useKeyboardOpen() ? "top" : place;
   if (!useIsTopLayer()) return null;
   const places = {
     top: { top: top + space.xs },
@@ -52,7 +55,7 @@ export function ToastHost({ place = "bottom" }: { place?: "top" | "aboveFooter" 
     bottom: { bottom: bottom + space.xs },
   };
   return (
-    <View style={[styles.host, places[place]]}>
+    <View style={[styles.host, places[freePlace]]}>
       {shown.map((toast) => (
         <ToastView key={toast.id} toast={toast} />
       ))}
