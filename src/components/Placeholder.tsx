@@ -27,11 +27,11 @@ export function Placeholder({ icon, title, detail, action }: PlaceholderProps) {
       ) : (
         <ActivityIndicator aria-hidden color={colors.accent} />
       )}
-      <Label size="row" strong centered>
+      <Label size="row" strong centered style={styles.text}>
         {title}
       </Label>
       {detail ? (
-        <Label color="quiet" centered style={styles.detail}>
+        <Label color="quiet" centered style={styles.text}>
           {detail}
         </Label>
       ) : null}
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.lg,
   },
-  detail: { maxWidth: 340 },
+  text: { width: "100%", maxWidth: 340 },
   action: { marginTop: space.xs },
 });

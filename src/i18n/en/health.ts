@@ -49,9 +49,9 @@ export const health = {
     healthy: "Your stream is healthy",
   },
   advice: {
-    reconnecting: "Viewers see nothing while OBS tries again by itself. Check the PC's internet connection.",
+    reconnecting: "Viewers see nothing while OBS tries again by itself. Check the PC’s internet connection.",
     noData:
-      "Viewers get no picture. Check the PC's internet connection. If that works, stop the stream and start it again.",
+      "Viewers get no picture. Check the PC’s internet connection. If that works, stop the stream and start it again.",
     network:
       "Viewers see stutter. Pause other uploads, use a network cable, or lower the bitrate in OBS under Settings → Output.",
     overload:

@@ -31,7 +31,7 @@ export const outputs = {
     confirmDetail: "The broadcast ends for everyone who is watching.",
     stop: "Stop stream",
     keep: "Stay live",
-    startFailed: "The stream did not start. Check the PC's internet and the stream key in OBS.",
+    startFailed: "The stream did not start. Check the PC’s internet and the stream key in OBS.",
     stopFailed: "OBS did not stop the stream. Try again, or stop it on the PC.",
     brokeOff: "The stream has ended. If that was not you, look for a message in OBS.",
   },
@@ -56,7 +56,7 @@ export const outputs = {
     off: "Nothing is being recorded",
     purpose: "A break within one file. No replay can be saved meanwhile.",
     impossible:
-      "OBS is still recording. To pause, recordings need a quality or encoder of their own in OBS's Settings → Output.",
+      "OBS is still recording. To pause, recordings need a quality or encoder of their own in OBS’s Settings → Output.",
     refused: "OBS could not pause or resume the recording.",
   },
   replay: {
@@ -73,7 +73,7 @@ export const outputs = {
   },
   camera: {
     title: "Virtual camera",
-    purpose: "Offers OBS's picture to other apps as a webcam",
+    purpose: "Offers OBS’s picture to other apps as a webcam",
     absent: "Not installed on this PC",
     startFailed: "The virtual camera did not start. Look for a message in OBS.",
     stopFailed: "OBS did not stop the virtual camera. Try again.",
