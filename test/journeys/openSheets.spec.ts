@@ -1,19 +1,19 @@
 import { expect } from "@playwright/test";
-import { button, toggle } from "../support/browser/locators";
-import { hold } from "../support/browser/touch";
+import { button, toggle, topSheet } from "../support/browser/locators";
 import { startFakeObs } from "../support/obs";
 import { test } from "./fixtures/app";
 import { connectThroughForm } from "./steps/connect";
 import { openTab } from "./steps/navigation";
+import { holdOpen } from "./steps/sheets";
 
 test("an open sheet or question follows what changes in OBS, or closes", async ({ page, keep }) => {
   const obs = keep(await startFakeObs());
   await obs.call("SetCurrentProgramScene", { sceneName: "Gameplay" });
   await obs.call("SetStudioModeEnabled", { studioModeEnabled: true });
   await connectThroughForm(page, obs);
-  const sheet = page.getByRole("dialog");
+  const sheet = topSheet(page);
 
-  await hold(button(page, "Be Right Back"), 1200);
+  await holdOpen(button(page, "Be Right Back"));
   await expect(sheet).toContainText("Not on program");
   await obs.call("SetSceneName", { sceneName: "Be Right Back", newSceneName: "Pause" });
   await expect(page.getByTestId("scene-picture")).toHaveAccessibleName("Pause");
@@ -29,6 +29,7 @@ test("an open sheet or question follows what changes in OBS, or closes", async (
   await expect(page.getByTestId("toast")).toContainText("“Webcam” was left as it was");
 
   await button(page, "Details of Webcam 1").tap();
+  await expect(toggle(sheet, "Show Webcam 2 in Just Chatting")).toBeChecked();
   await obs.call("SetInputName", { inputName: "Webcam", newInputName: "Face" });
   await expect(toggle(sheet, "Show Face in Gameplay")).toBeChecked();
   await obs.call("SetCurrentSceneCollection", { sceneCollectionName: "Podcast" });

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { button } from "../support/browser/locators";
-import { hold, touchDown } from "../support/browser/touch";
+import { hold, swipe, touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
 import { testConnectedTo } from "./fixtures/obs";
 import {
@@ -26,9 +26,7 @@ test("a recording pauses and a replay is saved; no slip of finger or key ends a 
   const [start, stop] = [button(page, "Start stream"), button(page, "Hold to stop stream")];
 
   await test.step("a swipe starts nothing, and the long press that starts does not stop", async () => {
-    const finger = await touchDown(start);
-    await finger.slide(-60, 0, 2);
-    await finger.lift();
+    await swipe(start, -60, 0);
     await expect(start).toContainText("Go live");
     await hold(start, PAST_THE_HOLD_MS);
     await expect(stop).toContainText("Live");
@@ -51,8 +49,11 @@ test("a recording pauses and a replay is saved; no slip of finger or key ends a 
       await page.waitForTimeout(100);
     }
     await page.keyboard.up("Enter");
-    await page.keyboard.press("Escape");
-    await expect(page.getByText("Stop the stream?")).toBeHidden();
+    // A question ignores Escape until it has faded in.
+    await expect(async () => {
+      await page.keyboard.press("Escape");
+      await expect(page.getByText("Stop the stream?")).toBeHidden({ timeout: 500 });
+    }).toPass();
     expect(obs.received("StopStream")).toEqual([]);
   });
 

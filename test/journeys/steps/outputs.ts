@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import { button } from "../../support/browser/locators";
 import { hold, touchDown } from "../../support/browser/touch";
+import { closeSheet } from "./sheets";
 
 export const isActive = async (obs, request = "GetStreamStatus") => (await obs.call(request)).outputActive;
 const health = (page) => page.getByRole("button", { name: /^Stream health/ });
@@ -57,7 +58,7 @@ export async function namesAStalledAndALostService(page, obs) {
   await expect(health(page)).toContainText("No data sent", { timeout: 40_000 });
   await health(page).tap();
   await expect(page.getByText("No data is reaching the streaming service")).toBeVisible();
-  await button(page, "Close").tap();
+  await closeSheet(page);
 
   await obs.service.kill();
   await expect(stop).toContainText("Reconnecting");
@@ -86,16 +87,15 @@ export async function recordsPausesAndSavesAReplay(page, obs) {
   await expect(page.getByText(/Replay saved on the PC: Replay.*\.mkv/)).toBeVisible();
   await replayBuffer.tap();
   await expect.poll(() => isActive(obs, "GetReplayBufferStatus")).toBe(false);
-  await button(page, "Close").tap();
+  await closeSheet(page);
 
   await button(page, "Start recording").tap();
   await expect(button(page, "Hold to stop recording")).toContainText(/Rec 0:(?!00)/);
   await button(page, "More outputs").tap();
   await pause.tap();
   await expect(pause).toBeChecked();
-  expect(await obs.call("GetRecordStatus")).toMatchObject({ outputPaused: true });
-  await button(page, "Close").tap();
-  await expect(pause).toBeHidden();
+  await expect.poll(() => obs.call("GetRecordStatus")).toMatchObject({ outputPaused: true });
+  await closeSheet(page);
 
   await expect(button(page, "Hold to stop recording")).toContainText("Paused");
   await holdUntilStopped(page, "recording");

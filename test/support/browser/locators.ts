@@ -3,4 +3,5 @@ export const toggle = (scope, name) => scope.getByRole("switch", { name, exact: 
 export const choice = (scope, name) => scope.getByRole("radio", { name, exact: true });
 export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 /** Not by role: a sheet gets that only once it has faded in, and until then the one below has it. */
-export const topSheet = (page) => page.locator("[aria-modal]").last();
+export const sheets = (page) => page.locator("[aria-modal]");
+export const topSheet = (page) => sheets(page).last();
