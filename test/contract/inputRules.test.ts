@@ -16,7 +16,13 @@ const RULES = {
   email: {
     rule: emailRule,
     takes: {
-      "sam@example.com": ["  Sam@Example.COM\n", "mailto:sam@example.com", "Sam <sam@example.com>"],
+      "sam@example.com": [
+        "  Sam@Example.COM\n",
+        "mailto:sam@example.com",
+        "Sam <sam@example.com>",
+        '"Sam L" < sam@example.com >',
+        '"sam@example.com"',
+      ],
       "o'neil+obs@mail.example.co.uk": ["O'Neil+obs@mail.example.co.uk"],
     },
     refuses: {
@@ -77,6 +83,7 @@ const RULES = {
         "twitch",
         "https://",
         "https://https://example.com",
+        "https://example.com/a https://example.com/b",
         "(example.com)",
         "www.example.com,",
         "sam@example.com",
@@ -95,12 +102,18 @@ const RULES = {
         "\u202aC:\\My Music\\it's.mp3",
       ],
       "D:\\": [],
-      "/home/sam/horn.wav": ["'/home/sam/horn.wav'"],
+      "/home/sam/horn.wav": ["'/home/sam/horn.wav'", "file:///home/sam/horn.wav"],
+      "C:/Töne/Air horn.mp3": ["file:///C:/T%C3%B6ne/Air%20horn.mp3"],
     },
     refuses: {
       required: ['""'],
-      pathNotAbsolute: ["horn.mp3", "..\\horn.mp3", "https://example.com/horn.mp3"],
-      pathOnNetwork: ["\\\\nas\\sounds\\horn.mp3", "//nas/horn.mp3"],
+      pathNotAbsolute: ["horn.mp3", "..\\horn.mp3", "https://example.com/horn.mp3", "file:///100%.mp3"],
+      pathOnNetwork: [
+        "\\\\nas\\sounds\\horn.mp3",
+        "//nas/horn.mp3",
+        "file://nas/horn.mp3",
+        "file:////nas/horn.mp3",
+      ],
     },
   },
   channel: {
@@ -110,6 +123,7 @@ const RULES = {
         " Some_Name ",
         "@Some_Name",
         "#some_name",
+        "<https://twitch.tv/some_name>",
         "twitch.tv/Some_Name",
         "https://m.twitch.tv/some_name/videos?x=1",
         "https://www.twitch.tv/popout/some_name/chat",
@@ -129,7 +143,7 @@ const RULES = {
         "clips.twitch.tv/Slug",
         "twitch.tv/team/some_team",
         "twitch.tv/drops/inventory",
-        "dashboard.twitch.tv/home",
+        "dashboard.twitch.tv/analytics",
         "help.twitch.tv/s/article",
       ],
     },
@@ -139,6 +153,7 @@ const RULES = {
     takes: {
       1234567: [
         " 1234567 ",
+        '"1234567"',
         "https://aoe4world.com/players/1234567-Some-Name",
         "aoe4world.com/players/1234567/games/9",
         "https://www.ageofempires.com/stats/?profileId=1234567&game=age4",

@@ -9,7 +9,9 @@ export const CODE_LENGTH = 6;
 export const emailRule = rule((text, refuse) => {
   if (!text) return refuse("required");
   if (text.length > MAX_LENGTH.email) return refuse("tooLong");
-  const address = (/^[^<>@]*<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, "").toLowerCase();
+  const address = unwrap(/^[^<>@]*<([^<>]+)>$/.exec(text)?.[1] ?? text)
+    .replace(/^mailto:/i, "")
+    .toLowerCase();
   return z.regexes.html5Email.test(address) && /@.+\./.test(address) ? address : refuse("emailInvalid");
 });
 
@@ -39,8 +41,18 @@ export const urlRule = rule((typed, refuse) => {
   return address.length > MAX_LENGTH.url ? refuse("tooLong") : address;
 });
 
+/** Browsers and Linux file managers copy a file as such an address. */
+function pathInFileAddress(text: string) {
+  if (!/^file:\/\//i.test(text)) return text;
+  try {
+    return trim(decodeURIComponent(text).replace(/^file:(?:\/\/\/(?=[a-z]:)|\/\/(?=\/))?/i, ""));
+  } catch {
+    return text;
+  }
+}
+
 export const pathRule = rule((text, refuse) => {
-  const path = unwrap(text);
+  const path = pathInFileAddress(unwrap(text));
   if (!path) return refuse("required");
   if (codePoints(path) > MAX_LENGTH.path) return refuse("tooLong");
   if (/^[\\/]{2}/.test(path)) return refuse("pathOnNetwork");
@@ -50,17 +62,19 @@ export const pathRule = rule((text, refuse) => {
 const CHANNEL_HOST = /^(?:(?:www|m|go|dashboard|player|subs)\.)?twitch\.tv$/;
 const CHANNEL_IN_PATH = /^(?:\/(?:popout|moderator|embed|subs|u))*\/(\w+)(?:\/|$)/;
 const TWITCH_PAGE =
-  /^(?:videos|directory|settings|search|team|collections|drops|subscriptions|wallet|downloads|turbo|home|login|p)$/i;
+  /^(?:videos|directory|settings|search|team|collections|drops|subscriptions|wallet|downloads|turbo|home|login|p|inventory|moderator)$/i;
 
 function channelInLink(text: string) {
   const url = parseWebAddress(text);
   if (!url || !CHANNEL_HOST.test(url.hostname)) return undefined;
+  if (url.hostname.startsWith("dashboard.") && !url.pathname.includes("/u/")) return undefined;
   const name = url.searchParams.get("channel") ?? CHANNEL_IN_PATH.exec(url.pathname)?.[1];
   return name && !TWITCH_PAGE.test(name) ? name : undefined;
 }
 
 /** A name, `@Name` or a twitch.tv link gives the login name. Empty text gives "": no channel. */
-export const channelRule = rule((text, refuse) => {
+export const channelRule = rule((typed, refuse) => {
+  const text = unwrap(typed);
   if (!text) return "";
   const name = (channelInLink(text) ?? text.replace(/^[@#]/, "")).toLowerCase();
   return /^\w{1,25}$/.test(name) ? name : refuse("channelInvalid");
@@ -75,7 +89,8 @@ function playerInLink(text: string) {
 }
 
 /** A profile id or a link to the profile gives the id. Empty text gives null: no player. */
-export const playerIdRule = rule((text, refuse) => {
+export const playerIdRule = rule((typed, refuse) => {
+  const text = unwrap(typed);
   if (!text) return null;
   const id = playerInLink(text) ?? text.replace(/^#/, "");
   if (/^7656\d{13}$/.test(id)) return refuse("playerIdIsSteam");

@@ -3,6 +3,7 @@ const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 const LOCAL_HOST = /^(?:[^.]+|[\d.]+|.+\.local)$/;
 // The URL standard takes these as hosts: stray punctuation, and a scheme that was pasted behind a typed one.
 const MISTYPED_HOST = /[!"$&'()*+,;=`{}~]|^https?$/;
+const SECOND_ADDRESS = /\shttps?:\/\//i;
 
 export const hasOtherScheme = (text: string) => SCHEME.test(text) && !/^https?:/i.test(text);
 
@@ -17,7 +18,7 @@ function parse(text: string) {
 
 /** Reads an http or https address as people type it, with or without the scheme. */
 export function parseWebAddress(text: string): URL | undefined {
-  if (hasOtherScheme(text) || /\p{Cc}/u.test(text)) return undefined;
+  if (hasOtherScheme(text) || /\p{Cc}/u.test(text) || SECOND_ADDRESS.test(text)) return undefined;
   if (SCHEME.test(text)) return parse(text);
 
   const looksLikeHost = /^(?:localhost|[^\s/\\?#@.:]+[.:][^\s/\\?#@]+)(?:[/?#]|$)/i.test(text);
