@@ -18,13 +18,16 @@ export const serverConfig = z.preprocess(
   z.object(subjects),
 );
 
+/** Docker's `--env-file` keeps the quotes that Node's and a shell take off. */
+const unquote = (value = "") => value.trim().replace(/^(["'])(.*)\1$/, "$2");
+
 /** Names every setting that is missing or wrong, and never its value. */
 export function readConfig<Config>(
   schema: z.ZodType<Config>,
   environment: Record<string, string | undefined>,
 ): Config {
   const given = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    Object.entries(environment).map(([name, value]) => [name, unquote(value) || undefined]),
   );
   const result = schema.safeParse(given);
   if (result.success) return result.data;
@@ -33,5 +36,5 @@ export function readConfig<Config>(
     const name = path.findLast((key) => typeof key === "string") ?? "";
     return `${name} ${code === "custom" || given[name] ? message : "is missing"}`;
   });
-  throw new Error(["These settings need attention (see .env.example):", ...problems].join("\n  "));
+  throw new Error(["These settings need attention (see .env.example):", ...new Set(problems)].join("\n  "));
 }

@@ -17,10 +17,14 @@ it("takes the example file once it has a key, with safe defaults", () => {
 it("cleans what operators type", () => {
   const typed = {
     PUBLIC_URL: " https://Lamp.example.com/ ",
-    TRUST_PROXY: "127.0.0.1, 192.0.2.0/24",
+    TRUST_PROXY: "127.0.0.1, 192.0.2.0/24,",
+    LOG_LEVEL: "DEBUG",
+    HOST: "::",
+    MAIL_FROM: '"Scenelamp <codes@example.com>"',
+    SMTP_URL: "smtps://me@example.com:p@ss@mail.example.com",
     PORT: "",
     DATABASE_URL: "postgres://lamp@/lamp?host=/var/run/postgresql",
-    RANK_API_URL: " https://example.com/leaderboard ",
+    RANK_API_URL: " https://example.com/leaderboard/getPersonalStat?title=age4 ",
   };
   const { config, leaderboardUrl } = readConfig(serverConfig, { ...filledIn, ...typed });
   expect(leaderboardUrl).toBe("https://example.com/leaderboard");
@@ -29,10 +33,17 @@ it("cleans what operators type", () => {
     PUBLIC_URL: "https://lamp.example.com",
     TRUST_PROXY: ["127.0.0.1", "192.0.2.0/24"],
     PORT: 8787,
+    LOG_LEVEL: "debug",
+    MAIL_FROM: "Scenelamp <codes@example.com>",
   });
 });
 
 it.each([
+  ["DATABASE_URL", "postgres://user:hun@ter/2@db/lamp"],
+  ["SMTP_URL", "smtps://user:123#4@mail"],
+  ["SMTP_URL", "smtps://user:hun@ter/2@mail"],
+  ["MAIL_FROM", "@scenelamp"],
+  ["HOST", "127.0.0.1:8787"],
   ["DATABASE_URL", "mysql://user:hunter2@db"],
   ["DATABASE_URL", "postgres://user:hunter#2@db/lamp"],
   ["RANK_API_URL", "ftp://example.com"],

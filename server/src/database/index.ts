@@ -2,15 +2,17 @@ import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from "drizzle
 import type { PgDatabase, PgTransactionConfig } from "drizzle-orm/pg-core";
 import pg from "pg";
 import * as z from "zod";
+import { encodedPassword } from "../http/config";
 
 export const databaseConfig = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, { error: "must start with postgres://", abort: true })
+    .check(encodedPassword)
     // An address for a Unix socket may have a user and no host.
     .refine(
       (url) => URL.canParse(url.replace("@/", "@host/")),
-      "must be a URL, with its password percent-encoded",
+      "must be an address such as postgres://user:password@host/name",
     ),
 });
 

@@ -1,12 +1,20 @@
 import { createTransport } from "nodemailer";
 import * as z from "zod";
-import { isLoopback } from "../http/config";
+import { encodedPassword, isLoopback } from "../http/config";
 
 const TIMEOUT_MS = 8000;
 
 export const mailConfig = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an address such as smtps://user:password@host" }),
-  MAIL_FROM: z.string().includes("@", { error: "must hold a mail address" }),
+  SMTP_URL: z
+    .string()
+    .check(encodedPassword)
+    .pipe(z.url({ protocol: /^smtps?$/, error: "must be an address such as smtps://user:password@host" })),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^(?:[^<>]*<[^\s@<>]+@[^\s@<>]+>|[^\s@<>]+@[^\s@<>]+)$/,
+      "must be like codes@example.com or Scenelamp <codes@example.com>",
+    ),
 });
 
 export interface Mail {

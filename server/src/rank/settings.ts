@@ -5,4 +5,4 @@ export const rankSettingsSchema = z
   .object({
     RANK_API_URL: z.url({ protocol: /^https?$/, error: "must be an http or https address" }).optional(),
   })
-  .transform(({ RANK_API_URL }) => RANK_API_URL ?? null);
+  .transform(({ RANK_API_URL }) => RANK_API_URL?.replace(/\/getPersonalStat\b.*/, "") ?? null);
