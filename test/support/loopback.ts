@@ -22,7 +22,7 @@ export async function reservePort() {
     return port;
   } catch (error) {
     claim.close();
-    if (error.code !== "EADDRINUSE") throw error;
+    if ((error as NodeJS.ErrnoException).code !== "EADDRINUSE") throw error;
     return reservePort();
   }
 }
