@@ -1,3 +1,4 @@
+import { namesAfterRename, sceneOfTile } from "@scenelamp/contract/deck";
 import { expect, onTestFinished, test } from "vitest";
 import { createStore } from "zustand/vanilla";
 import { startDeckUpkeep } from "../../src/features/deck/upkeep";
@@ -44,6 +45,39 @@ test("it keeps to its scene when another has taken that name meanwhile", async (
   await obs.call("SetSceneName", { sceneName: "Empty", newSceneName: "Gameplay" });
   await link.connect({ ...obs, id: "studio-pc" });
   expect(values().tiles.map(({ refId }) => refId)).toEqual(["Match", "Gameplay"]);
+});
+
+test.each([28, "current"])(
+  "on OBS %s a rename leaves the tile as it was in other collections",
+  async (version) => {
+    const { obs, server, device, stage, values } = await start(version);
+    const shown = () => sceneOfTile(values().tiles[0], stage().scenes)?.name;
+    async function open(sceneCollectionName) {
+      await obs.call("SetCurrentSceneCollection", { sceneCollectionName });
+      await eventually(() => stage().home.collection).toBe(sceneCollectionName);
+    }
+
+    await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Match" });
+    await eventually(shown).toBe("Match");
+    await open("Podcast");
+    expect(shown()).toBe("Gameplay");
+    await obs.call("SetSceneName", { sceneName: "Gameplay", newSceneName: "Talk" });
+    await eventually(shown).toBe("Talk");
+    await open("Main");
+    expect(shown()).toBe("Match");
+
+    const other = await openAccountDevice(server);
+    await device.signIn("deck@example.com");
+    await other.signIn("deck@example.com");
+    await eventually(() => other.settings.store.getState().tiles).toMatchObject([
+      { refId: "Talk", formerNames: ["Match", "Gameplay"] },
+    ]);
+  },
+);
+
+test("a tile keeps its first name through any number of renames", () => {
+  const tile = [..."BCDEFGE"].reduce(namesAfterRename, { refId: "A" });
+  expect(tile).toEqual({ refId: "E", formerNames: ["G", "F", "D", "A"] });
 });
 
 test("only a signed-in device publishes its scenes and lights, and only their names", async () => {

@@ -1,3 +1,4 @@
 export * from "./geometry";
 export * from "./packing";
+export * from "./sceneTiles";
 export * from "./starterTiles";

@@ -4,6 +4,7 @@ import { channelRule, messageRule, pathRule, playerIdRule, titleRule, urlRule } 
 export const MAX_LIST_LENGTH = 500;
 export const MIN_COLUMNS = 2;
 export const MAX_COLUMNS = 6;
+export const MAX_FORMER_NAMES = 4;
 export const SCENE_COLUMNS = ["left", "right", "hidden"] as const;
 export const TILE_KINDS = ["sound", "scene", "link", "quickMessage", "light"] as const;
 export const TILE_SIZES = ["1x1", "2x1", "2x2"] as const;
@@ -15,8 +16,8 @@ const order = z.number().min(-1e9).max(1e9);
 // OBS and the bridge own these names, so they are kept exactly.
 const foreignName = z.string().min(1).max(500);
 // The length is checked first, so that a huge list is refused without a look at its items.
-const listOf = <Item extends z.ZodType>(item: Item) =>
-  z.array(z.any()).max(MAX_LIST_LENGTH).pipe(z.array(item));
+const listOf = <Item extends z.ZodType>(item: Item, maxLength = MAX_LIST_LENGTH) =>
+  z.array(z.any()).max(maxLength).pipe(z.array(item));
 
 /** Every synced field. Each is stamped and merged by itself. */
 export const FIELDS = {
@@ -32,8 +33,15 @@ export const FIELDS = {
   quickMessages: { text: messageRule, order },
   links: { title: titleRule, url: urlRule, favourite: z.boolean(), order },
   sounds: { title: titleRule, pcFilePath: pathRule, order },
-  // `refId` is a scene's name, a light's id, or the id of a row in another list.
-  tiles: { kind: z.enum(TILE_KINDS), refId: foreignName, size: z.enum(TILE_SIZES), order },
+  tiles: {
+    kind: z.enum(TILE_KINDS),
+    // A scene's name, a light's id, or the id of a row in another list.
+    refId: foreignName,
+    // What its scene was called before, newest first.
+    formerNames: listOf(foreignName, MAX_FORMER_NAMES).optional(),
+    size: z.enum(TILE_SIZES),
+    order,
+  },
 };
 
 export type Collection = keyof typeof FIELDS;

@@ -62,4 +62,4 @@ export function recordOf(edit: Edit): SettingsRecord {
 }
 
 export const hasAllFields = ({ collection, fields }: SettingsRecord) =>
-  Object.keys(FIELDS[collection]).every((name) => name in fields);
+  Object.entries(FIELDS[collection]).every(([name, rule]) => name in fields || rule instanceof z.ZodOptional);

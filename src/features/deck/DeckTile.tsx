@@ -1,3 +1,4 @@
+import { sceneOfTile } from "@scenelamp/contract/deck";
 import type { Tile } from "@scenelamp/contract/settings";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,8 +12,7 @@ import { ActionTile } from "./ActionTile";
 import { SceneTile } from "./SceneTile";
 import { TileFace, type TileBox } from "./TileFace";
 
-interface KindProps {
-  refId: string;
+interface KindProps extends Pick<Tile, "refId" | "formerNames"> {
   box: TileBox;
   isInView: boolean;
   onOpenScene: (name: string) => void;
@@ -30,12 +30,12 @@ function MissingTile({ name, box }: { name: string; box: TileBox }) {
   );
 }
 
-function SceneOrMissing({ refId, box, isInView, onOpenScene }: KindProps) {
-  const exists = useScenesState(({ scenes }) => scenes.some(({ name }) => name === refId));
-  return exists ? (
-    <SceneTile name={refId} box={box} isInView={isInView} onOpen={onOpenScene} />
+function SceneOrMissing({ box, isInView, onOpenScene, ...tile }: KindProps) {
+  const scene = useScenesState(({ scenes }) => sceneOfTile(tile, scenes));
+  return scene ? (
+    <SceneTile name={scene.name} box={box} isInView={isInView} onOpen={onOpenScene} />
   ) : (
-    <MissingTile name={refId} box={box} />
+    <MissingTile name={tile.refId} box={box} />
   );
 }
 

@@ -40,11 +40,12 @@ export function TileGrid({ geometry, onOpenScene }: TileGridProps) {
         >
           {placed
             .filter(({ box }) => shows(box.top, box.height, DRAWN_AHEAD))
-            .map(({ id, kind, refId, box }) => (
+            .map(({ id, kind, refId, formerNames, box }) => (
               <DeckTile
                 key={id}
                 kind={kind}
                 refId={refId}
+                formerNames={formerNames}
                 box={box}
                 isInView={shows(box.top, box.height)}
                 onOpenScene={onOpenScene}

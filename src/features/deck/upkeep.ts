@@ -1,6 +1,7 @@
-import { MAX_LIST_LENGTH } from "@scenelamp/contract/settings";
+import { namesAfterRename, sceneOfTile } from "@scenelamp/contract/deck";
+import { MAX_LIST_LENGTH, type Tile } from "@scenelamp/contract/settings";
 import { z } from "zod";
-import { identitySchema } from "../../shared/identity";
+import { identitySchema, renamed } from "../../shared/identity";
 import type { Lights } from "../lights";
 import type { ObsLink } from "../obs";
 import type { Scenes } from "../scenes";
@@ -20,27 +21,29 @@ async function followRenames({ obs, scenes, settings }: DeckNeeds) {
     entry: identitySchema.extend({ tileId: z.string() }),
     sceneOf: (scene) => scene,
   });
-  const tilesOf = (name: string) =>
-    settings.store.getState().tiles.filter(({ kind, refId }) => kind === "scene" && refId === name);
-  const point = (tileId: string, refId: string) => settings.edit.update("tiles", tileId, { refId });
+  const sceneTiles = () => settings.store.getState().tiles.filter(({ kind }) => kind === "scene");
+  const point = (tile: Tile, name: string) =>
+    settings.edit.update("tiles", tile.id, namesAfterRename(tile, name));
   const note = () =>
     noted.update(() =>
-      scenes.store
-        .getState()
-        .scenes.flatMap((scene) => tilesOf(scene.name).map(({ id }) => ({ ...scene, tileId: id }))),
+      sceneTiles().flatMap((tile) => {
+        const scene = sceneOfTile(tile, scenes.store.getState().scenes);
+        return scene ? [{ ...scene, tileId: tile.id }] : [];
+      }),
     );
 
-  obs.on("SceneNameChanged", ({ oldSceneName, sceneName }) => {
-    // A scene of that name on another canvas leaves ours in the list.
-    if (!scenes.store.getState().scenes.some(({ name }) => name === oldSceneName))
-      tilesOf(oldSceneName).forEach(({ id }) => point(id, sceneName));
+  obs.on("SceneNameChanged", ({ oldSceneName, sceneName, sceneUuid }) => {
+    if (sceneUuid) return;
+    const before = scenes.store.getState().scenes.map((scene) => renamed(scene, sceneName, oldSceneName));
+    for (const tile of sceneTiles())
+      if (sceneOfTile(tile, before)?.name === oldSceneName) point(tile, sceneName);
   });
   scenes.store.subscribe((state, before) => {
-    if (state.scenes === before.scenes) return;
-    for (const { tileId, name, uuid } of noted.store.getState()) {
-      const today = uuid && state.scenes.find((scene) => scene.uuid === uuid);
-      const isUnedited = tilesOf(name).some(({ id }) => id === tileId);
-      if (today && today.name !== name && isUnedited) point(tileId, today.name);
+    if (state.scenes === before.scenes && state.home === before.home) return;
+    const uuids = new Map(noted.store.getState().map(({ tileId, uuid }) => [tileId, uuid]));
+    for (const tile of sceneTiles()) {
+      const today = state.scenes.find(({ uuid }) => uuid && uuid === uuids.get(tile.id));
+      if (today && today !== sceneOfTile(tile, state.scenes)) point(tile, today.name);
     }
     note();
   });

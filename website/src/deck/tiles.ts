@@ -1,4 +1,4 @@
-import { starterTiles } from "@scenelamp/contract/deck";
+import { sceneOfTile, starterTiles } from "@scenelamp/contract/deck";
 import type { Settings, Tile } from "@scenelamp/contract/settings";
 
 export interface NamedTile extends Tile {
@@ -19,9 +19,11 @@ export const offersOf = (settings: Settings): Record<Tile["kind"], Map<string, s
 /** What the phone shows. */
 export function shownTiles(settings: Settings, unknownLight: string): NamedTile[] {
   const offers = offersOf(settings);
+  const scenes = settings.sceneNames.map((name) => ({ name }));
   return (settings.tiles.length > 0 ? settings.tiles : starterTiles(settings)).map((tile) => {
     const known = offers[tile.kind];
-    const name = known.get(tile.refId) ?? (tile.kind === "scene" ? tile.refId : unknownLight);
-    return { ...tile, name, isMissing: known.size > 0 && !known.has(tile.refId) };
+    const refId = sceneOfTile(tile, scenes)?.name ?? tile.refId;
+    const name = known.get(refId) ?? (tile.kind === "scene" ? refId : unknownLight);
+    return { ...tile, refId, name, isMissing: known.size > 0 && !known.has(refId) };
   });
 }
