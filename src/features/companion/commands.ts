@@ -37,8 +37,11 @@ export function createCommands(core: Core, link: PcLink) {
     return worked;
   }
 
+  /** For a control that shows its success itself. */
+  const openLinkQuietly = (url: string) => run((client) => client.openLink(url));
+
   async function openLink(url: string) {
-    const worked = await run((client) => client.openLink(url));
+    const worked = await openLinkQuietly(url);
     const name = link.store.getState().pc?.name;
     if (worked)
       core.toasts.show({
@@ -49,5 +52,5 @@ export function createCommands(core: Core, link: PcLink) {
     return worked;
   }
 
-  return { playSound, stopSounds, openLink };
+  return { playSound, stopSounds, openLink, openLinkQuietly };
 }

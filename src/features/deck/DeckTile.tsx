@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useChat } from "../chat";
 import { useCompanion } from "../companion";
-import { describeLight, useLights, useLightTarget } from "../lights";
+import { describeLight, useLights, useLightsState, useLightTarget } from "../lights";
 import { useScenesState } from "../scenes";
 import { useSettingsValue } from "../settings";
 import { ActionTile } from "./ActionTile";
@@ -25,9 +25,7 @@ function usePcObstacle() {
 
 function MissingTile({ name, box }: { name: string; box: TileBox }) {
   const { t } = useTranslation();
-  return (
-    <TileFace disabled box={box} icon="help" iconColor="quiet" title={t("deck.missing")} caption={name} />
-  );
+  return <TileFace disabled box={box} icon="help" title={t("deck.missing")} caption={name} />;
 }
 
 function SceneOrMissing({ box, isInView, onOpenScene, ...tile }: KindProps) {
@@ -60,7 +58,7 @@ function SoundTile({ refId, box }: KindProps) {
 
 function LinkTile({ refId, box }: KindProps) {
   const { t } = useTranslation();
-  const { openLink } = useCompanion();
+  const { openLinkQuietly } = useCompanion();
   const obstacle = usePcObstacle();
   const link = useSettingsValue(({ links }) => links.find(({ id }) => id === refId));
   return (
@@ -71,7 +69,7 @@ function LinkTile({ refId, box }: KindProps) {
         title={link.title}
         obstacle={obstacle}
         doneText={t("deck.opened")}
-        run={() => openLink(link.url)}
+        run={() => openLinkQuietly(link.url)}
       />
     )
   );
@@ -90,8 +88,9 @@ function LightTile({ refId, box }: KindProps) {
   const { t } = useTranslation();
   const { setOn } = useLights();
   const light = useLightTarget(refId);
+  const isOffline = useLightsState(({ problem }) => problem !== null);
   if (!light) return <MissingTile name={t("deck.light")} box={box} />;
-  const isLit = light.on && light.reachable;
+  const isLit = light.on && light.reachable && !isOffline;
   return (
     <TileFace
       role="switch"
@@ -100,7 +99,7 @@ function LightTile({ refId, box }: KindProps) {
       icon={isLit ? "bulb" : "bulb-outline"}
       tone={isLit ? "accent" : undefined}
       title={light.name}
-      caption={describeLight(t, light)}
+      caption={isOffline ? t("deck.noBridge") : describeLight(t, light)}
       disabled={!light.reachable}
       onPress={() => setOn(light.id, !light.on)}
     />

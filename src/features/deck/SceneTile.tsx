@@ -1,9 +1,13 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { space, themedStyles } from "../../app/theme";
 import { Label } from "../../components/Label";
 import { LivePicture } from "../pictures";
 import { SceneButton, useScenesState } from "../scenes";
-import { TILE_TEXT, tileRadius, tileTextSize, type TileBox } from "./TileFace";
+import { tileRadius, type TileBox } from "./TileFace";
+import { fitTitle, isLarge, isTiny } from "./tileText";
+
+/** Two lines at most, and less of a low tile, so that the picture keeps the larger part. */
+const nameHeight = (box: TileBox) => Math.min(42, 0.42 * box.height);
 
 interface SceneTileProps {
   name: string;
@@ -15,7 +19,11 @@ interface SceneTileProps {
 export function SceneTile({ name, box, isInView, onOpen }: SceneTileProps) {
   const styles = useStyles();
   const aspect = useScenesState((state) => state.aspect);
-  const size = tileTextSize(box);
+  const { fontScale } = useWindowDimensions();
+  const padding = isLarge(box)
+    ? { paddingHorizontal: space.md, paddingVertical: space.sm }
+    : { paddingHorizontal: isTiny(box) ? 1 : 6, paddingVertical: space.xs };
+  const room = { width: box.width - 2 * padding.paddingHorizontal, height: nameHeight(box) };
   return (
     <SceneButton
       testID="deck-tile"
@@ -34,14 +42,11 @@ export function SceneTile({ name, box, isInView, onOpen }: SceneTileProps) {
             fit="cover"
           />
         </View>
-        <Label
-          {...TILE_TEXT}
-          size={size}
-          numberOfLines={1}
-          style={size === "body" ? styles.name : styles.smallName}
-        >
-          {name}
-        </Label>
+        <View style={padding}>
+          <Label strong {...fitTitle(name, box, room, fontScale)}>
+            {name}
+          </Label>
+        </View>
       </View>
     </SceneButton>
   );
@@ -51,6 +56,4 @@ const useStyles = themedStyles((colors) => ({
   tile: { position: "absolute" },
   face: { flex: 1, overflow: "hidden", backgroundColor: colors.panel },
   picture: { flex: 1 },
-  name: { paddingHorizontal: 10, paddingVertical: 7 },
-  smallName: { paddingHorizontal: 6, paddingVertical: space.xs },
 }));

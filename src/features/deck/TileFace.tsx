@@ -1,31 +1,34 @@
-import type { ColorRole } from "@scenelamp/contract/palette";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { radius, space, useColors } from "../../app/theme";
 import { Icon, IconWell, type IconName } from "../../components/Icon";
 import { Label } from "../../components/Label";
 import { TONES, type Tone } from "../../components/Tag";
 import { Tappable, type TappableProps } from "../../components/Tappable";
+import { fitTitle, isLarge, isTiny, SMALL, TINY, type Size } from "./tileText";
 
-const TINY_BELOW = 66;
-const TWO_LINES_FROM = 82;
-const LARGE_FROM = 124;
+const WELL_FROM_HEIGHT = 82;
+const BARE_ICON = 18;
+const ICON_ROOM = 1.15;
 
-export interface TileBox {
+export interface TileBox extends Size {
   left: number;
   top: number;
-  width: number;
-  height: number;
 }
 
-export const TILE_TEXT = { strong: true, maxFontSizeMultiplier: 1.15 };
-export const tileRadius = ({ width }: TileBox) => (width < TINY_BELOW ? radius.control : radius.panel);
-const isLarge = ({ width, height }: TileBox) => Math.min(width, height) >= LARGE_FROM;
-export const tileTextSize = ({ width }: TileBox) => (width < 100 ? "caption" : "body");
+export const tileRadius = (box: TileBox) => (isTiny(box) ? radius.control : radius.panel);
+
+function spacingOf(box: TileBox) {
+  if (isLarge(box))
+    return { iconSize: 48, paddingVertical: space.md, paddingLeft: space.md, paddingRight: space.sm };
+  if (isTiny(box)) return { iconSize: BARE_ICON, paddingVertical: 5, paddingLeft: 1, paddingRight: 1 };
+  return box.height < WELL_FROM_HEIGHT
+    ? { iconSize: BARE_ICON, paddingVertical: 7, paddingLeft: 7, paddingRight: 2 }
+    : { iconSize: 32, paddingVertical: 9, paddingLeft: 9, paddingRight: space.xs };
+}
 
 export interface TileFaceProps extends Omit<TappableProps, "label"> {
   box: TileBox;
   icon: IconName;
-  iconColor?: ColorRole;
   title: string;
   /** Its state, or why it cannot be used. */
   caption?: string | null;
@@ -33,12 +36,19 @@ export interface TileFaceProps extends Omit<TappableProps, "label"> {
   tone?: Tone;
 }
 
-export function TileFace({ box, icon, iconColor = "accent", title, caption, tone, ...press }: TileFaceProps) {
+export function TileFace({ box, icon, title, caption, tone, ...press }: TileFaceProps) {
   const colors = useColors();
   const lit = tone && TONES[tone];
-  const isTiny = box.width < TINY_BELOW;
-  const wellSize = isLarge(box) ? 48 : 32;
-  const isLow = box.height < TWO_LINES_FROM;
+  const { iconSize, ...padding } = spacingOf(box);
+  const isBare = iconSize === BARE_ICON;
+  // A disabled tile is faded as a whole, and must still say why.
+  const ink = lit?.ink ?? (press.disabled ? "ink" : undefined);
+  const room = {
+    width: box.width - padding.paddingLeft - padding.paddingRight,
+    height:
+      box.height - 2 * padding.paddingVertical - ICON_ROOM * iconSize - (caption ? SMALL.lineHeight : 0),
+  };
+  const text = fitTitle(title, box, room, useWindowDimensions().fontScale);
   return (
     <Tappable
       testID="deck-tile"
@@ -48,39 +58,29 @@ export function TileFace({ box, icon, iconColor = "accent", title, caption, tone
       style={[
         styles.tile,
         box,
+        padding,
         { borderRadius: tileRadius(box), backgroundColor: colors[lit?.fill ?? "panel"] },
-        isLarge(box) && styles.large,
-        isLow && styles.low,
-        isTiny && styles.tiny,
+        isTiny(box) && styles.tiny,
       ]}
     >
-      {lit || isLow ? (
-        <View style={!isLow && [styles.bareIcon, { width: wellSize, height: wellSize }]}>
-          <Icon name={icon} color={lit?.ink ?? iconColor} size={isLow ? 18 : Math.round(wellSize * 0.68)} />
+      {lit || isBare ? (
+        <View style={[styles.bareIcon, { width: iconSize, height: iconSize }]}>
+          <Icon name={icon} color={ink ?? "accent"} size={isBare ? iconSize : Math.round(iconSize * 0.68)} />
         </View>
       ) : (
-        <IconWell name={icon} color={iconColor} size={wellSize} />
+        <IconWell name={icon} color={ink ?? "accent"} size={iconSize} />
       )}
       <View style={styles.texts}>
-        <Label
-          {...TILE_TEXT}
-          size={isLarge(box) ? "row" : tileTextSize(box)}
-          color={lit?.ink}
-          centered={isTiny}
-          numberOfLines={caption || !title.includes(" ") ? 1 : 2}
-          style={isTiny && styles.tinyText}
-        >
+        <Label {...text} strong color={ink}>
           {title}
         </Label>
         {caption ? (
           <Label
-            {...TILE_TEXT}
-            strong={false}
-            size="caption"
-            color={lit?.ink ?? "quiet"}
-            centered={isTiny}
+            {...text}
+            color={ink ?? "quiet"}
+
             numberOfLines={1}
-            style={isTiny && styles.tinyText}
+            style={text.style === TINY ? TINY : SMALL}
           >
             {caption}
           </Label>
@@ -91,17 +91,8 @@ export function TileFace({ box, icon, iconColor = "accent", title, caption, tone
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    position: "absolute",
-    justifyContent: "space-between",
-    overflow: "hidden",
-    padding: space.sm + 1,
-    paddingRight: space.xs,
-  },
-  large: { padding: space.md },
-  low: { paddingVertical: 5, paddingLeft: 6, paddingRight: 2 },
-  tiny: { alignItems: "center", justifyContent: "space-evenly", paddingLeft: 1, paddingRight: 1 },
+  tile: { position: "absolute", justifyContent: "space-between", overflow: "hidden" },
+  tiny: { alignItems: "center", justifyContent: "space-evenly" },
   bareIcon: { alignItems: "center", justifyContent: "center" },
   texts: { alignSelf: "stretch" },
-  tinyText: { fontSize: 10, lineHeight: 13, letterSpacing: -0.5 },
 });

@@ -4,6 +4,7 @@ export const deck: typeof english = {
   missing: "Fehlt",
   light: "Licht",
   noPc: "Kein PC",
+  noBridge: "Offline",
   played: "Spielt",
   opened: "Geöffnet",
   sent: "Gesendet",

@@ -2,6 +2,7 @@ export const deck = {
   missing: "Missing",
   light: "Light",
   noPc: "No PC",
+  noBridge: "Offline",
   played: "Playing",
   opened: "Opened",
   sent: "Sent",
