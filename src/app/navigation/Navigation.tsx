@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { NavigationContainer, type Theme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { DemoFrame } from "../../features/demo";
 import { useObs } from "../../features/obs";
 import { AccountScreen } from "../../screens/AccountScreen";
@@ -12,10 +13,19 @@ import { SignInScreen } from "../../screens/SignInScreen";
 import { SoundsScreen } from "../../screens/SoundsScreen";
 import { WelcomeScreen } from "../../screens/WelcomeScreen";
 import { typeScale, useColors, useScheme } from "../theme";
+import { BrowserBackButton } from "./BrowserBackButton";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** The font of every other text, where the navigator would choose its own. */
+const FONTS: Theme["fonts"] = {
+  regular: { fontFamily: "System", fontWeight: "400" },
+  medium: { fontFamily: "System", fontWeight: "500" },
+  bold: { fontFamily: "System", fontWeight: "600" },
+  heavy: { fontFamily: "System", fontWeight: "700" },
+};
 
 export function Navigation() {
   const { t } = useTranslation();
@@ -23,8 +33,8 @@ export function Navigation() {
   const dark = useScheme() === "dark";
   const theme = useMemo(
     () => ({
-      ...DefaultTheme,
       dark,
+      fonts: FONTS,
       colors: {
         primary: accent,
         background: page,
@@ -48,13 +58,18 @@ export function Navigation() {
             headerBackButtonDisplayMode: "minimal",
             headerTitleAlign: "center",
             headerTitleStyle: typeScale.title,
+            headerLeft: Platform.OS === "web" ? (props) => <BrowserBackButton {...props} /> : undefined,
           }}
         >
-          <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+          <Stack.Screen
+            name="Welcome"
+            component={WelcomeScreen}
+            options={{ title: t("welcome.name"), headerShown: false }}
+          />
           <Stack.Screen
             name="Main"
             component={MainTabs}
-            options={{ headerShown: false, gestureEnabled: false }}
+            options={{ title: t("welcome.name"), headerShown: false, gestureEnabled: false }}
           />
           <Stack.Screen
             name="Connect"

@@ -5,6 +5,7 @@ export const common: typeof english = {
   cancel: "Abbrechen",
   close: "Schließen",
   dismiss: "Ausblenden",
+  goBack: "Zurück",
   paste: "Einfügen",
   retry: "Erneut versuchen",
   save: "Speichern",

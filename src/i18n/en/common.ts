@@ -3,6 +3,7 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   dismiss: "Dismiss",
+  goBack: "Go back",
   paste: "Paste",
   retry: "Try again",
   save: "Save",

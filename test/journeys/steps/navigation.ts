@@ -1,7 +1,3 @@
 export const openTab = (page, name) => page.getByRole("tab", { name }).tap();
 
-export const goBack = (page) =>
-  page
-    .getByLabel(/(^Go|,) back$/)
-    .filter({ visible: true })
-    .tap();
+export const goBack = (page) => page.getByRole("button", { name: "Go back" }).tap();
