@@ -33,7 +33,10 @@ export function StudioScreen() {
   return (
     <LivePage bar={<Bar />}>
       <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-        <View style={[isLandscape ? styles.stageBeside : styles.stageAbove, makesRoom && styles.away]}>
+        <View
+          testID="studio-stage"
+          style={[isLandscape ? styles.stageBeside : styles.stageAbove, makesRoom && styles.away]}
+        >
           <Stage narrow />
         </View>
         <ScrollView
@@ -64,7 +67,8 @@ export function StudioScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: "row" },
-  away: { display: "none" },
+  // Not `display: "none"`, under which iOS drops native views: the keyboard may be for the stage's own sheet.
+  away: { height: 0, padding: 0, marginBottom: space.md, overflow: "hidden" },
   stageAbove: { padding: space.md },
   stageBeside: { flex: 1, justifyContent: "center", padding: space.md, paddingRight: 0 },
   panels: { gap: space.md, padding: space.md, paddingTop: 0 },

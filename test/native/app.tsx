@@ -1,6 +1,6 @@
 import { jest } from "@jest/globals";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppRegistry, Dimensions } from "react-native";
+import { AppRegistry, DeviceEventEmitter, Dimensions } from "react-native";
 
 export const STATUS_BAR = 59;
 
@@ -58,6 +58,16 @@ export async function tap(...labels) {
     await settle();
     refuseBareText();
   }
+}
+
+/** Sends what a device does as its keyboard takes this height. */
+export async function setKeyboard(height) {
+  const window = Dimensions.get("window");
+  const endCoordinates = { screenX: 0, screenY: window.height - height, width: window.width, height };
+  for (const phase of ["Will", "Did"])
+    await act(async () =>
+      DeviceEventEmitter.emit(`keyboard${phase}${height ? "Show" : "Hide"}`, { endCoordinates }),
+    );
 }
 
 /** A browser draws text outside a Text, and a device does not. */

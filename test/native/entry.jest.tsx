@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, it, jest } from "@jest/globals";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform, StyleSheet } from "react-native";
 import { en } from "../../src/i18n/en";
-import { control, launch, nativeViews, STATUS_BAR, tap } from "./app";
+import { control, launch, nativeViews, setKeyboard, STATUS_BAR, tap } from "./app";
 
 const TABLET = { width: 1180, height: 820 };
 const PHONE = { width: 390, height: 844 };
@@ -51,6 +51,11 @@ it("runs the demo's tabs on a phone", async () => {
 
   await tap("Studio");
   expect(screen.getAllByTestId("source-row").length).toBeGreaterThan(0);
+  await tap("Search scenes");
+  await setKeyboard(300);
+  expect(screen.getByTestId("studio-stage")).toHaveStyle({ height: 0 });
+  await setKeyboard(0);
+  expect(screen.getByTestId("studio-stage")).not.toHaveStyle({ height: 0 });
   await tap("Chat");
   expect(screen.getAllByTestId("chat-message").length).toBeGreaterThan(0);
   await tap("Settings");
