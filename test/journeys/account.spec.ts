@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { PHONE } from "../support/browser";
 import { violationsOn, WCAG_AA } from "../support/browser/accessibility";
-import { button, field } from "../support/browser/locators";
+import { button, field, topSheet } from "../support/browser/locators";
 import { startMemoryServer } from "../support/server";
 import { wrongCode } from "../support/server/people";
 import { test as journey } from "./fixtures/app";
@@ -91,7 +91,7 @@ test("edits wait through an ended sign-in and an ended trial, and sign-out warns
   await expect(button(page, "Account")).toContainText("Your trial has ended");
   await button(page, "Account").tap();
   await button(page, "Sign out").tap();
-  await expect(page.getByRole("dialog")).toContainText("1 change has not reached your account yet");
+  await expect(topSheet(page)).toContainText("1 change has not reached your account yet");
   await button(page, "Sign out and discard").tap();
   await expect(button(page, "Quick messages")).toContainText("None yet");
 

@@ -55,6 +55,7 @@ test("a streamer sets a channel, reads chat, connects Twitch and posts a quick m
     await expect(page.getByText(`Connected as ${STREAMER}`)).toBeVisible();
     twitch.giftToCommunity("moss", 50);
     await expect(button(page, "Latest event: moss gifted 50 subs")).toBeVisible();
+    await expect.poll(twitch.followWatchers).toBe(1);
     twitch.follow("newcomer");
     await button(page, "Latest event: newcomer followed").tap();
     await expect(page.getByText("gifted 50 subs")).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { SAMPLE_PAIRING_CODE } from "../../dev/samples";
 import { PHONE, PHONE_LANDSCAPE } from "../support/browser";
-import { button, toggle } from "../support/browser/locators";
+import { button, toggle, topSheet } from "../support/browser/locators";
 import { touchDown } from "../support/browser/touch";
 import { startFakeObs } from "../support/obs";
 import { seedRows } from "../support/server/seed";
@@ -14,6 +14,21 @@ import { openTab } from "./steps/navigation";
 import { openAsStreamer } from "./steps/streamer";
 
 test.use({ viewport: PHONE });
+
+/** A tile shows its outcome only for a moment, which polling can miss. */
+async function tapAndSee(tile, outcome) {
+  const shown = await tile.evaluateHandle((element) => {
+    const texts = [];
+    new MutationObserver(() => texts.push(element.textContent)).observe(element, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    });
+    return texts;
+  });
+  await tile.tap();
+  await expect.poll(() => shown.jsonValue()).toContainEqual(expect.stringContaining(outcome));
+}
 
 test("the deck switches, mutes, posts and stops only on a hold, upright and sideways", async ({
   page,
@@ -55,8 +70,7 @@ test("the deck switches, mutes, posts and stops only on a hold, upright and side
     await toggle(page, `Mute ${device}`).tap();
     await expect.poll(() => obs.call("GetInputMute", { inputName })).toEqual({ inputMuted: true });
 
-    await button(grid, text).tap();
-    await expect(button(grid, text)).toContainText("Sent");
+    await tapAndSee(button(grid, text), "Sent");
 
     const stop = button(page, "Hold to stop stream");
     await button(page, "Start stream").tap();
@@ -92,8 +106,7 @@ test("tiles say why they cannot be used, and work once the PC is paired", async 
   await button(page, "Go to Settings").tap();
   await pairThroughForm(page, SAMPLE_PAIRING_CODE);
   await button(page, "Back to the show, with Starting Soon on program").tap();
-  await button(page, "Ladder").tap();
-  await expect(button(page, "Ladder")).toContainText("Opened");
+  await tapAndSee(button(page, "Ladder"), "Opened");
 });
 
 test("without an account the deck has scenes, pins and Transition, and says where to arrange it", async ({
@@ -106,14 +119,17 @@ test("without an account the deck has scenes, pins and Transition, and says wher
 
   await openTab(page, "Studio");
   await toggle(page, "Studio mode").tap();
+  // The scenes move up as the pictures shrink.
+  await expect(page.getByTestId("preview-picture")).toBeVisible();
   await button(page, "Gameplay").tap();
+  await expect(button(page, "Gameplay, preview")).toBeVisible();
   await button(page, "Pin Webcam").tap();
   await openTab(page, "Deck");
   await button(page, "Transition").tap();
   await expect(button(page, "Starting Soon, preview")).toBeVisible();
 
   await button(page, "All pins").first().tap();
-  await toggle(page.getByRole("dialog"), "Show Webcam").tap();
+  await toggle(topSheet(page), "Show Webcam").tap();
   await expect
     .poll(obs.viewers)
     .toEqual({ scene: "Gameplay", sources: expect.not.arrayContaining(["Webcam"]) });

@@ -42,6 +42,8 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
     await finger.slide(480, 0, 24);
     await finger.lift();
     await expect.poll(() => bridge.stateOf("Shelf")).toMatchObject({ on: true, bri: 254 });
+    // It has this role once it has faded in, and only then its true contrast.
+    await expect(page.getByRole("dialog")).toBeVisible();
     expect(await violationsOn(page, { within: "[role=dialog]", tags: WCAG_AA })).toEqual([]);
     await button(page, "Close").tap();
     await expect(card).toContainText("ShelfLights · 100%");
@@ -50,7 +52,11 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
   });
 
   await test.step("outage", async () => {
+    await openTab(page, "Deck");
+    await expect(toggle(page, "Key light")).toBeChecked();
     bridge.fault = "drop";
+    await expect(toggle(page, "Key light")).toContainText("Offline");
+    await openTab(page, "Control Room");
     await expect(card).toContainText(/Off · as of .*\d:\d\d/);
     await toggle(card, "Switch Shelf").tap();
     await expect(page.getByText("Shelf was not changed. The bridge does not answer.")).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { createLeaderboard } from "../../server/src/rank";
-import { button, field } from "../support/browser/locators";
+import { button, field, topSheet } from "../support/browser/locators";
 import { ladderStats, startFakeLeaderboard } from "../support/leaderboard";
 import { startFakeObs } from "../support/obs";
 import { startServer } from "../support/server";
@@ -40,7 +40,7 @@ test("a pasted profile link brings the rank card, which follows a win and outlas
   await page.reload();
   await expect(card).toContainText(/#1,987 · 1,330 EloAs of .*\d:\d\d/);
   await card.getByRole("button").tap();
-  const sheet = page.getByRole("dialog");
+  const sheet = topSheet(page);
   await expect(sheet.getByText("The server does not answer")).toBeVisible();
   await expect(sheet.getByText("of 39,000 players")).toBeVisible();
   await server.resume();

@@ -53,7 +53,10 @@ test("links sync between two devices: added, edited, reordered, deleted and made
 
   const finger = await touchDown(button(phone, "Reorder Ranks"));
   await expect(button(phone, "Reorder Ranks")).toHaveCSS("opacity", "0.6");
+  const topOfOther = async () => (await button(phone, "Edit example.org").boundingBox()).y;
+  const before = await topOfOther();
   await finger.slide(0, 90);
+  await expect.poll(topOfOther).toBeLessThan(before - 40);
   await finger.lift();
   await expect(rows(tablet)).toHaveText([/example\.org/, /Ranks/]);
 

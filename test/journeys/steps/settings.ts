@@ -1,10 +1,10 @@
-import { button, field } from "../../support/browser/locators";
+import { button, field, topSheet } from "../../support/browser/locators";
 
 export const rows = (page) => page.getByTestId("list-row");
 
 export async function addQuickMessage(page, text) {
   await button(page, "Add quick message").tap();
-  await field(page.getByRole("dialog"), "Message").fill(text);
+  await field(topSheet(page), "Message").fill(text);
   await button(page, "Save").tap();
 }
 
