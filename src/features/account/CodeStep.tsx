@@ -88,5 +88,5 @@ export function CodeStep({ request, onBack, onSignedIn }: CodeStepProps) {
 
 const styles = StyleSheet.create({
   buttons: { gap: space.sm },
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  links: { alignItems: "center" },
 });

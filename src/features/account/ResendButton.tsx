@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { space } from "../../app/theme";
 import { Button } from "../../components/Button";
+import { Label } from "../../components/Label";
 
 const PAUSE_SECONDS = 30;
 
@@ -16,13 +18,17 @@ export function ResendButton({ busy, onPress }: { busy: boolean; onPress: () => 
     return () => clearInterval(timer);
   }, []);
 
+  if (seconds === 0)
+    return <Button kind="plain" label={t("account.code.resend")} busy={busy} onPress={onPress} />;
   return (
-    <Button
-      kind="plain"
-      label={seconds > 0 ? t("account.code.resendIn", { seconds }) : t("account.code.resend")}
-      disabled={seconds > 0}
-      busy={busy}
-      onPress={onPress}
-    />
+    <Label
+      size="row"
+      color="quiet"
+      centered
+      tabular
+      style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}
+    >
+      {t("account.code.resendIn", { seconds })}
+    </Label>
   );
 }

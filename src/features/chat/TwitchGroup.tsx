@@ -23,7 +23,7 @@ export function TwitchGroup() {
 
   return (
     <>
-      <Group title={t("chat.twitch.title")}>
+      <Group title={t("chat.twitch.title")} footer={isReadOnly ? t("chat.twitch.readOnly") : undefined}>
         <Row
           icon="chatbubbles"
           title={t("chat.twitch.channel")}

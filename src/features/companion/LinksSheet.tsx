@@ -1,16 +1,17 @@
 import { urlRule } from "@scenelamp/contract/input";
 import type { Settings } from "@scenelamp/contract/settings";
-import { getStringAsync } from "expo-clipboard";
+import { titleForLink } from "@scenelamp/contract/wording";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "../../app/theme";
-import { Button, IconButton } from "../../components/Button";
+import { IconButton } from "../../components/Button";
 import { Field } from "../../components/Field";
 import { Group } from "../../components/Group";
 import { Row } from "../../components/Row";
 import { Sheet } from "../../components/Sheet";
 import { useInput } from "../../shared/useInput";
+import { PasteButton } from "../settings";
 import { CompanionNotice } from "./CompanionNotice";
 import { useCompanion, useCompanionHint } from "./hooks";
 import { NoShortcuts } from "./NoShortcuts";
@@ -31,11 +32,6 @@ export function LinksSheet({ links, onClose }: { links: Settings["links"]; onClo
     setOpening(false);
   }
 
-  async function paste() {
-    const text = await getStringAsync().catch(() => "");
-    if (text) address.setText(text);
-  }
-
   return (
     <Sheet
       title={t("companion.links.title")}
@@ -43,22 +39,27 @@ export function LinksSheet({ links, onClose }: { links: Settings["links"]; onClo
       onClose={onClose}
     >
       <CompanionNotice />
-      <View style={{ gap: space.sm }}>
-        <Field
-          label={t("companion.links.address")}
-          placeholder={t("companion.links.addressExample")}
-          inputMode="url"
-          enterKeyHint="go"
-          {...address.field}
-          onSubmitEditing={() => void openTyped()}
-          trailing={<IconButton icon="clipboard-outline" label={t("common.paste")} onPress={paste} />}
-        />
-        <Button
+      <View style={styles.typed}>
+        <View style={styles.field}>
+          <Field
+            labelHidden
+            label={t("companion.links.address")}
+            placeholder={t("companion.links.address")}
+            inputMode="url"
+            enterKeyHint="go"
+            {...address.field}
+            onSubmitEditing={() => void openTyped()}
+            trailing={<PasteButton onPaste={address.setText} />}
+          />
+        </View>
+        <IconButton
           icon="open-outline"
+          color="onAccent"
+          fill="accent"
           label={t("companion.links.openTyped")}
-          disabled={disabled}
-          busy={isOpening}
+          disabled={disabled || isOpening}
           onPress={openTyped}
+          style={styles.open}
         />
       </View>
       <Group title={t("companion.links.saved")}>
@@ -71,7 +72,7 @@ export function LinksSheet({ links, onClose }: { links: Settings["links"]; onClo
             icon={favourite ? "star" : "link"}
             iconColor={favourite ? "accent" : "quiet"}
             title={title}
-            detail={new URL(url).host}
+            detail={titleForLink(url)}
             label={t("companion.links.open", { name: title })}
             disabled={disabled}
             onPress={() => openLink(url)}
@@ -81,3 +82,9 @@ export function LinksSheet({ links, onClose }: { links: Settings["links"]; onClo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  typed: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
+  field: { flex: 1 },
+  open: { width: 52, height: 46 },
+});

@@ -18,7 +18,7 @@ function Player() {
       <View style={styles.track}>
         <IconWell name="musical-notes" color={hasPlayer ? "accent" : "quiet"} size={64} />
         <View style={styles.texts}>
-          <Label size="heading" numberOfLines={1}>
+          <Label size="title" numberOfLines={2}>
             {title}
           </Label>
           <Label color="quiet" numberOfLines={1}>

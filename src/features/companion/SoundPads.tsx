@@ -17,7 +17,7 @@ export function SoundPads({ onLeave }: { onLeave: () => void }) {
   const { shortcuts, playSound } = useCompanion();
   const sounds = useStore(shortcuts, (settings) => settings.sounds);
   const hint = useCompanionHint();
-  const width = useFormFactor().isTablet ? "33.3%" : "50%";
+  const minWidth = useFormFactor().isTablet ? "30%" : "40%";
 
   return (
     <Group title={t("companion.sounds.title")}>
@@ -26,7 +26,7 @@ export function SoundPads({ onLeave }: { onLeave: () => void }) {
       ) : (
         <View style={styles.grid}>
           {sounds.map((sound) => (
-            <View key={sound.id} style={[styles.cell, { width }]}>
+            <View key={sound.id} style={[styles.cell, { minWidth }]}>
               <Tappable
                 label={t("companion.sounds.play", { name: sound.title })}
                 disabled={hint !== null}
@@ -64,7 +64,8 @@ export function StopSoundsButton() {
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", padding: space.sm },
-  cell: { padding: space.xs },
+  // A pad is as wide as its name needs, so that no word is broken.
+  cell: { flexGrow: 1, maxWidth: "100%", padding: space.xs },
   pad: {
     flexGrow: 1,
     flexDirection: "row",
@@ -75,5 +76,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  name: { flex: 1, minWidth: 0 },
+  name: { flexShrink: 1 },
 }));

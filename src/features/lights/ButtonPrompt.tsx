@@ -63,24 +63,35 @@ export function ButtonPrompt({ bridge, onPaired, onFailed }: ButtonPromptProps) 
   return (
     <View style={styles.prompt}>
       <BridgePicture />
-      <Label role="alert" size="title" centered>
-        {t("lights.pairing.press")}
-      </Label>
-      <Label color="quiet" centered>
-        {t("lights.pairing.pressDetail")}
-      </Label>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${(leftMs / PAIRING_MS) * 100}%` }]} />
+      <View style={styles.words}>
+        <Label role="alert" size="title" centered>
+          {t("lights.pairing.press")}
+        </Label>
+        <Label color="quiet" centered>
+          {t("lights.pairing.pressDetail")}
+        </Label>
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${(leftMs / PAIRING_MS) * 100}%` }]} />
+        </View>
+        <Label role="timer" color="quiet" strong tabular>
+          {t("lights.pairing.secondsLeft", { seconds: Math.ceil(leftMs / 1000) })}
+        </Label>
       </View>
-      <Label role="timer" color="quiet" strong tabular>
-        {t("lights.pairing.secondsLeft", { seconds: Math.ceil(leftMs / 1000) })}
-      </Label>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  prompt: { alignItems: "center", gap: space.sm },
+  // Side by side where the sheet is wide, so that a phone on its side still shows the countdown.
+  prompt: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    rowGap: space.sm,
+    columnGap: space.xl,
+  },
+  words: { flexBasis: 280, alignItems: "center", gap: space.sm },
   bridge: {
     width: 132,
     height: 132,

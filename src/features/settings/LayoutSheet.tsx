@@ -1,5 +1,7 @@
 import { MAX_COLUMNS, MIN_COLUMNS, SCENE_COLUMNS } from "@scenelamp/contract/settings";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../app/theme";
 import { Group } from "../../components/Group";
 import { Row } from "../../components/Row";
 import { Segmented } from "../../components/Segmented";
@@ -24,23 +26,27 @@ export function LayoutSheet({ onClose }: { onClose: () => void }) {
       subtitle={useReadOnly() ? t("settings.staysHere") : undefined}
       onClose={onClose}
     >
-      <LayoutSketch columns={columns} sceneColumn={sceneColumn} />
-      <Group padded title={t("settings.layout.columns")}>
-        <Segmented
-          label={t("settings.layout.columns")}
-          options={COLUMN_COUNTS.map((value) => ({ value, label: String(value) }))}
-          value={columns}
-          onChange={(value) => edit.setField("columns", value)}
-        />
-      </Group>
-      <Group padded title={t("settings.layout.sceneColumn")}>
-        <Segmented
-          label={t("settings.layout.sceneColumn")}
-          options={SCENE_COLUMNS.map((value) => ({ value, label: t(`settings.layout.place.${value}`) }))}
-          value={sceneColumn}
-          onChange={(value) => edit.setField("sceneColumn", value)}
-        />
-      </Group>
+      <View style={styles.editor}>
+        <LayoutSketch columns={columns} sceneColumn={sceneColumn} />
+        <View style={styles.choices}>
+          <Group padded title={t("settings.layout.columns")}>
+            <Segmented
+              label={t("settings.layout.columns")}
+              options={COLUMN_COUNTS.map((value) => ({ value, label: String(value) }))}
+              value={columns}
+              onChange={(value) => edit.setField("columns", value)}
+            />
+          </Group>
+          <Group padded title={t("settings.layout.sceneColumn")}>
+            <Segmented
+              label={t("settings.layout.sceneColumn")}
+              options={SCENE_COLUMNS.map((value) => ({ value, label: t(`settings.layout.place.${value}`) }))}
+              value={sceneColumn}
+              onChange={(value) => edit.setField("sceneColumn", value)}
+            />
+          </Group>
+        </View>
+      </View>
       <Group>
         <Row
           icon="globe"
@@ -56,3 +62,9 @@ export function LayoutSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Side by side where the sheet is wide, so that a phone on its side shows a choice and its effect at once.
+  editor: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: space.lg },
+  choices: { flexGrow: 1, flexBasis: 280, gap: space.lg },
+});

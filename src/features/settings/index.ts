@@ -3,6 +3,7 @@ export { SettingsContext, useReadOnly, useSettings, useSettingsValue, useSyncSta
 export { LayoutSheet } from "./LayoutSheet";
 export { LinkList } from "./LinkList";
 export { ListsGroup } from "./ListsGroup";
+export { PasteButton } from "./PasteButton";
 export { QuickMessageList } from "./QuickMessageList";
 export { createSettings, SETTINGS_RECORD, type Settings } from "./settings";
 export { SoundList } from "./SoundList";

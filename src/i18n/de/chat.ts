@@ -91,6 +91,7 @@ export const chat: typeof english = {
     channelHint: "Der Name oder ein Link zum Kanal. Bleibt das Feld leer, ist der Chat aus.",
     channelPlaceholder: "twitch.tv/deinname",
     noChannel: "Nicht festgelegt",
+    readOnly: "Die Testphase ist beendet, daher lässt sich der Kanal nicht ändern.",
     posting: "Schreiben und Follows",
     connect: "Twitch verbinden",
     connectedAs: "Verbunden als {{login}}",

@@ -83,7 +83,6 @@ export const companion: typeof english = {
     saved: "Deine Links",
     open: "{{name}} am PC öffnen",
     address: "Webadresse",
-    addressExample: "example.com/seite",
     openTyped: "Am PC öffnen",
     opened: "Auf {{name}} geöffnet",
   },

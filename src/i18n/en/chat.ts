@@ -83,6 +83,7 @@ export const chat = {
     channelHint: "The name, or a link to the channel. Leave it empty to turn chat off.",
     channelPlaceholder: "twitch.tv/yourname",
     noChannel: "Not set",
+    readOnly: "Your trial has ended, so the channel cannot be changed.",
     posting: "Posting and follows",
     connect: "Connect Twitch",
     connectedAs: "Connected as {{login}}",

@@ -80,7 +80,6 @@ export const companion = {
     saved: "Your links",
     open: "Open {{name}} on the PC",
     address: "Web address",
-    addressExample: "example.com/page",
     openTyped: "Open on the PC",
     opened: "Opened on {{name}}",
   },
