@@ -80,6 +80,21 @@ export function studioSuite(startObs, seen) {
     expect((await seen(obs)).lowerThird).toBe(false);
   });
 
+  test("deleting the program scene in OBS crashes nothing, and the show goes on", async () => {
+    const { obs, air, atRest, scenes, stage } = await startInStudio();
+    async function airAndDelete(sceneName) {
+      await air(sceneName);
+      await atRest();
+      await obs.call("RemoveScene", { sceneName });
+      await eventually(stage).toMatchObject({ program: null, studioMode: true });
+    }
+    await airAndDelete("Be Right Back");
+    await air("Gameplay");
+    await airAndDelete("Empty");
+    await scenes.setStudioMode(false);
+    await eventually(stage).toMatchObject({ program: "Gameplay", preview: null });
+  });
+
   test("collection switches and a restart, with pictures running, crash nothing and lose no pin", async () => {
     const { obs, scenes, sources, pictures, row, rows, inCollection, linkIs, core } = await startShow(
       {},

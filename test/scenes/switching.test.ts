@@ -53,10 +53,10 @@ test("a switch made in OBS shows as its transition starts, and a late reply does
   await scenes.chooseDuration(20_000);
   const seen = new Set();
   scenes.store.subscribe(({ program }) => seen.add(program));
-  const reads = obs.received("GetCurrentProgramScene").length;
-  const answer = obs.hold("GetCurrentPreviewScene");
+  const reads = obs.received("GetSceneList").length;
+  const answer = obs.holdReply("GetSceneList");
   await obs.call("SetCurrentProgramScene", { sceneName: "Gameplay" });
-  await eventually(() => obs.received("GetCurrentProgramScene").length).toBeGreaterThan(reads);
+  await eventually(() => obs.received("GetSceneList").length).toBeGreaterThan(reads);
   await scenes.pick("Empty");
   answer();
   await obs.call("SetCurrentProgramScene", { sceneName: "Just Chatting" });
@@ -102,6 +102,18 @@ test("keeps the last state through a quit", async () => {
   await linkIs("reconnecting");
   expect([names(stage), rows("Gameplay")]).toEqual(before);
   expect(stage().program).toBe("Starting Soon");
+});
+
+test("keeps the last state when a read meets the first moment of a quit", async () => {
+  const { obs, stage, link } = await startShow({ version: 28 });
+  const before = stage();
+  const reads = obs.received("GetSceneList").length;
+  obs.amend("GetSceneList", { currentProgramSceneName: null, scenes: [] });
+  obs.emit("SceneListChanged", { scenes: [] });
+  obs.emit("CurrentProgramSceneChanged", { sceneName: "Starting Soon" });
+  await eventually(() => obs.received("GetSceneList").length).toBeGreaterThanOrEqual(reads + 2);
+  await link.request("GetSceneList");
+  expect(stage()).toEqual(before);
 });
 
 test("never changes the transition while it runs, and warns when that is done in OBS", async () => {

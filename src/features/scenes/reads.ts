@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { BatchResult, ObsLink } from "../obs";
+import type { ObsLink } from "../obs";
 import type { Identity } from "../../shared/identity";
 import type { Stage, TransitionSetup } from "./state";
 
@@ -7,37 +7,30 @@ const sceneList = z.array(z.object({ sceneName: z.string(), sceneUuid: z.string(
 const transitionList = z.array(
   z.object({ transitionName: z.string(), transitionKind: z.string(), transitionFixed: z.boolean() }),
 );
-const name = z.string().nullish();
-const namedScene = z.object({
-  sceneName: name,
-  currentProgramSceneName: name,
-  currentPreviewSceneName: name,
+const stageNames = z.object({
+  currentProgramSceneName: z.string().nullable(),
+  currentPreviewSceneName: z.string().nullable(),
 });
 
-function sceneIn(result: BatchResult | undefined) {
-  if (!result?.requestStatus.result) return null;
-  const scene = namedScene.parse(result.responseData);
-  return scene.sceneName ?? scene.currentProgramSceneName ?? scene.currentPreviewSceneName ?? null;
+/**
+ * Never by GetCurrentProgramScene, which crashes OBS when there is none: once that scene is deleted in
+ * studio mode, and as a quit or a collection switch begins. An OBS without scenes tells us nothing.
+ */
+export async function readStage(obs: ObsLink): Promise<Partial<Stage>> {
+  const list = await obs.request("GetSceneList");
+  const { currentProgramSceneName: program, currentPreviewSceneName: preview } = stageNames.parse(list);
+  if (list.scenes.length === 0 || (program ?? preview) === null) return {};
+  const studioMode = preview !== null;
+  const isDeleted = studioMode && !list.scenes.some(({ sceneName }) => sceneName === program);
+  return { program: isDeleted ? null : program, preview, studioMode };
 }
 
-export async function readStage(obs: ObsLink): Promise<Stage> {
-  const [program, preview] = await obs.batch([
-    { requestType: "GetCurrentProgramScene" },
-    { requestType: "GetCurrentPreviewScene" },
-  ]);
-  // OBS refuses to name a preview outside studio mode.
-  return {
-    program: sceneIn(program),
-    preview: sceneIn(preview),
-    studioMode: preview?.requestStatus.result ?? false,
-  };
-}
-
-export async function readScenes(obs: ObsLink): Promise<{ scenes: Identity[] }> {
+export async function readScenes(obs: ObsLink): Promise<{ scenes?: Identity[] }> {
   const bottomFirst = sceneList.parse((await obs.request("GetSceneList")).scenes);
-  return {
-    scenes: bottomFirst.reverse().map(({ sceneName, sceneUuid }) => ({ name: sceneName, uuid: sceneUuid })),
-  };
+  const scenes = bottomFirst
+    .reverse()
+    .map(({ sceneName, sceneUuid }) => ({ name: sceneName, uuid: sceneUuid }));
+  return scenes.length > 0 ? { scenes } : {};
 }
 
 export async function readTransitions(obs: ObsLink): Promise<TransitionSetup> {

@@ -48,7 +48,7 @@ export const NO_SCENES: ScenesState = {
   isReairing: false,
 };
 
-type Loaded = Omit<ScenesState, "previous" | "isTransitioning" | "isReairing">;
+type Loaded = Partial<Omit<ScenesState, "previous" | "isTransitioning" | "isReairing">>;
 
 export type ScenesChange =
   | { type: "reset" }

@@ -13,6 +13,9 @@ interface StageMonitorProps {
 export function StageMonitor({ side, testID = `${side}-picture`, style }: StageMonitorProps) {
   const { t } = useTranslation();
   const scene = useScenesState((state) => state[side]);
-  const caveat = useHasUnairedEdits() && side === "program" ? t("sources.unairedEdits") : null;
+  const isDeleted = useScenesState(({ studioMode, program }) => studioMode && program === null);
+  const hasUnairedEdits = useHasUnairedEdits();
+  const difference = isDeleted ? "deletedOnAir" : hasUnairedEdits && "unairedEdits";
+  const caveat = difference && side === "program" ? t(`sources.${difference}`) : null;
   return <Monitor source={scene} side={side} caveat={caveat} testID={testID} style={style} />;
 }

@@ -76,7 +76,7 @@ export function createEditing({ world, switching, handlers: { GetSourceScreensho
       scenes.splice(index, 1);
       removal.removeSource(scene);
       if (world.preview === scene) switching.setPreview(neighbour);
-      if (program === scene) switching.transitionTo(neighbour);
+      if (program === scene && !world.preview) switching.transitionTo(neighbour);
       announceScenes();
     },
     SetSceneName({ newSceneName, ...address }) {

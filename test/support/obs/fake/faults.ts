@@ -40,6 +40,17 @@ export function createFaults(world: World) {
   type Request = ObsRequestType | "*";
   type Event = ObsEventType | "*";
 
+  const untilEnded =
+    (effect: (act: Act, ended: Promise<void>) => Promise<Reply>) =>
+    (type: Request, scope: Scope = {}) => {
+      const held: (() => void)[] = [];
+      const end = requestRules.add(type, scope, (act) => effect(act, new Promise((go) => held.push(go))));
+      return () => {
+        end();
+        held.forEach((go) => go());
+      };
+    };
+
   const controls = {
     /** OBS gets round to the request late, so later ones overtake it. */
     delay: (type: Request, delay: Delay, scope: Scope = {}) =>
@@ -52,14 +63,8 @@ export function createFaults(world: World) {
         act().finally(() => world.wait(inMilliseconds(delay, ...request))),
       ),
     /** Like `delay` without a clock: the requests run when the fault is ended. */
-    hold(type: Request, scope: Scope = {}) {
-      const held: (() => void)[] = [];
-      const end = requestRules.add(type, scope, (act) => new Promise<void>((go) => held.push(go)).then(act));
-      return () => {
-        end();
-        held.forEach((go) => go());
-      };
-    },
+    hold: untilEnded((act, ended) => ended.then(act)),
+    holdReply: untilEnded((act, ended) => act().finally(() => ended)),
     refuse: (type: Request, { code = Status.failed, ...scope }: Scope & { code?: number } = {}) =>
       requestRules.add(type, scope, () => Promise.reject(new ObsRefusal(code))),
     /** Neither run nor answered. */
