@@ -35,6 +35,26 @@ test("a quit, which first removes every scene, is asked nothing and wipes nothin
   expect([status(), pc.sent, seen]).toEqual(["reconnecting", [], { scene: "Gameplay", removals: 0 }]);
 });
 
+test("nothing is sent during a profile switch, and a tap made meanwhile goes through after it", async () => {
+  const { pc, tap, status } = await connectedRig();
+  pc.sent.length = 0;
+  pc.emit("CurrentProfileChanging");
+  const outcome = tap();
+  await pass(3000);
+  expect(pc.sent).toEqual([]);
+  pc.emit("CurrentProfileChanged");
+  await pass(0);
+  expect([await outcome, status()]).toEqual(["done", "ready"]);
+});
+
+test("a profile switch whose end is not announced does not lock the remote out", async () => {
+  const { pc, tap } = await connectedRig();
+  pc.emit("CurrentProfileChanging");
+  const outcome = tap();
+  await pass(4000);
+  expect(await outcome).toBe("done");
+});
+
 test("a real removal, and a tap made just after it, go through once OBS is quiet", async () => {
   const { pc, seen, tap } = await connectedRig();
   pc.emit("SceneRemoved");

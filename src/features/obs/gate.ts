@@ -6,18 +6,27 @@ const ANSWER_TIMEOUT_MS = 4500;
 /** A frozen PC runs what it was sent whenever it wakes, so after this much silence commands stay here. */
 const STALL_MS = 1000;
 const QUIET_AFTER_REMOVAL_MS = 500;
+/** OBS may show a wizard before it announces the end of a profile switch. */
+const LONGEST_PROFILE_HOLD_MS = 4000;
 /** A script that removes items without pause must not lock the remote out. */
 const LONGEST_ITEM_HOLD_MS = 1000;
 
-const REMOVALS = new Set<ObsEventType>(["SceneRemoved", "InputRemoved", "SceneItemRemoved"]);
+/** For how long after each of these events OBS is asked nothing. */
+const HOLDS_MS = new Map<ObsEventType, number>([
+  ["SceneRemoved", QUIET_AFTER_REMOVAL_MS],
+  ["InputRemoved", QUIET_AFTER_REMOVAL_MS],
+  ["SceneItemRemoved", QUIET_AFTER_REMOVAL_MS],
+  ["CurrentProfileChanging", LONGEST_PROFILE_HOLD_MS],
+  ["CurrentProfileChanged", 0],
+]);
 const STRUCTURE_CHANGE = /(Removed|Created|NameChanged|ListChanged|Reindexed)$/;
 
-export const GATE_EVENTS = [...REMOVALS];
+export const GATE_EVENTS = [...HOLDS_MS.keys()];
 
 /**
  * Every request and event of one session passes here, because OBS can crash when it is asked
- * anything while it tears scenes down. A quit looks like removals until its very end, so removals
- * and requests both wait for a quiet moment.
+ * anything while it tears down scenes or a profile. A quit looks like removals until its very end, so
+ * removals and requests both wait for a quiet moment.
  */
 export function createGate(onSilence: () => void) {
   const unanswered = new Set<() => void>();
@@ -50,7 +59,7 @@ export function createGate(onSilence: () => void) {
       events: [],
       requests: [],
       ...hold,
-      timer: setTimeout(release, QUIET_AFTER_REMOVAL_MS),
+      timer: setTimeout(release, HOLDS_MS.get(type)),
     };
   }
 
@@ -88,7 +97,7 @@ export function createGate(onSilence: () => void) {
 
     passEvent(type: ObsEventType, deliver: () => void) {
       if (isShut) return;
-      if (REMOVALS.has(type)) awaitQuiet(type);
+      if (HOLDS_MS.has(type)) awaitQuiet(type);
       hear();
       if (hold && STRUCTURE_CHANGE.test(type)) hold.events.push(deliver);
       else deliver();

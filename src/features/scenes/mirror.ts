@@ -25,6 +25,7 @@ export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
   );
   const rereadScenes = createRereader(() => readScenes(obs), learn);
   const rereadTransitions = createRereader(() => readTransitions(obs), learn);
+  const rereadCanvas = createRereader(() => readCanvas(obs), learn);
   const inBackground = (read: () => Promise<unknown>) => () => void read().catch(ignoreObsFailure);
   const rereadOn = (types: ObsEventType[], read: () => Promise<unknown>) =>
     types.forEach((type) => obs.on(type, inBackground(read)));
@@ -50,9 +51,7 @@ export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
   let loading = Promise.resolve();
   obs.onLoad(() => (loading = load()));
   obs.onReset(() => dispatch({ type: "reset" }));
-  obs.poll(SILENT_CHANGES_MS, () =>
-    Promise.all([rereadScenes(), rereadTransitions(), readCanvas(obs).then(learn)]),
-  );
+  obs.poll(SILENT_CHANGES_MS, () => Promise.all([rereadScenes(), rereadTransitions(), rereadCanvas()]));
 
   const { isAtRest } = followTransitions({ obs, toasts, store, rereadStage, learn });
 
@@ -67,6 +66,7 @@ export function mirrorScenes(obs: ObsLink, toasts: Toasts) {
   );
   rereadOn(["SceneCreated", "SceneRemoved", "SceneNameChanged", "SceneListChanged"], rereadScenes);
   rereadOn(["CurrentSceneTransitionChanged", "CurrentSceneTransitionDurationChanged"], rereadTransitions);
+  rereadOn(["CurrentProfileChanged"], rereadCanvas);
 
   return { store, dispatch, learn, rereadStage, isAtRest, whenLoaded: () => loading };
 }
