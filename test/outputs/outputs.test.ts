@@ -189,11 +189,26 @@ describe("while running", () => {
     const { outputs, pc } = await openShow({
       before: (pc) => (pc.outputs.replayBuffer.setUp.isAvailable = false),
     });
+    await pass(10_000);
     expect(outputs.phaseOf("replay")).toBe("absent");
     pc.outputs.replayBuffer.setUp.isAvailable = true;
-    await pass(2000);
+    outputs.recheck();
+    await pass(0);
     expect(outputs.phaseOf("replay")).toBe("off");
   });
+});
+
+it("asks nothing about outputs while all are idle, and still follows a start on the PC", async () => {
+  const { outputs, pc } = await openLiveShow();
+  await pc.call("StopStream");
+  await pass(10_000);
+  const reads = pc.received("GetStreamStatus").length;
+  await pass(60_000);
+  expect(pc.received("GetStreamStatus")).toHaveLength(reads);
+  await pc.call("StartStream");
+  await pass(10_000);
+  expect(outputs.phaseOf("stream")).toBe("running");
+  expect(pc.received("GetStreamStatus")).toHaveLength(reads + 5);
 });
 
 it("ends up agreeing with OBS however its events are delayed", async () => {

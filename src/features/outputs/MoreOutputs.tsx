@@ -61,7 +61,7 @@ function SwitchRow({ kind, icon }: { kind: "replay" | "camera"; icon: IconName }
 /** Opens a sheet with record pause, the replay buffer and the virtual camera. Lit while either of those runs. */
 export function MoreOutputsButton() {
   const { t } = useTranslation();
-  const { saveReplay } = useOutputs();
+  const { saveReplay, recheck } = useOutputs();
   const isReady = useObsReady();
   const replay = usePhase("replay");
   const isPaused = usePhase("record") === "paused";
@@ -74,7 +74,10 @@ export function MoreOutputsButton() {
         color={isLit ? "accent" : "ink"}
         fill="well"
         label={t("outputs.more")}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          recheck();
+          setOpen(true);
+        }}
       />
       {isOpen && (
         <Sheet

@@ -82,7 +82,12 @@ function phaseByStatus(kind: OutputKind, { phase, since }: Output, status: Outpu
     return status.outputReconnecting ? "reconnecting" : status.outputPaused ? "paused" : "running";
   }
   if (phase === "starting") return now - since < longestStartMs(kind) ? phase : "failed";
-  return phase === "failed" && now - since < FAILURE_SHOWN_MS ? phase : "off";
+  return phase === "failed" ? phase : "off";
+}
+
+export function withoutOldFailure(output: Output, now: number): Output {
+  const isOld = output.phase === "failed" && now - output.since >= FAILURE_SHOWN_MS;
+  return isOld ? enter(output, "off", now) : output;
 }
 
 interface Reading {
@@ -96,7 +101,7 @@ interface Reading {
 export function afterReading(output: Output, { kind, status, askedAt, now }: Reading): Output {
   if (askedAt - output.since < EVENT_OUTRANKS_STATUS_MS) return output;
   if (!status) return kind === "replay" || kind === "camera" ? enter(output, "absent", now) : output;
-  const next = enter(output, phaseByStatus(kind, output, status, now), now);
+  const next = withoutOldFailure(enter(output, phaseByStatus(kind, output, status, now), now), now);
   // OBS counts from zero again after it reconnects, so its duration only ever moves the clock forward.
   const behindMs = (status.outputDuration ?? 0) - elapsedMs(next, now);
   return canStop(next.phase) && behindMs > CLOCK_TOLERANCE_MS

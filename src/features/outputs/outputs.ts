@@ -15,7 +15,7 @@ const PAUSE_REACTION_MS = 2000;
 const ALREADY = { running: 500, stopped: 501 };
 
 export function createOutputs({ obs, toasts }: Core & { obs: ObsLink }) {
-  const { store, streamReading } = trackOutputs(obs);
+  const { store, streamReading, recheck } = trackOutputs(obs);
   const isLinked = () => obs.store.getState().status === "ready";
   const warn = (kind: OutputKind, text: Phrase) => toasts.show({ tone: "error", topic: kind, text });
 
@@ -43,7 +43,8 @@ export function createOutputs({ obs, toasts }: Core & { obs: ObsLink }) {
   const running = createWishes<boolean>({
     send: (kind: OutputKind, shouldRun) => (shouldRun ? sendStart(kind) : sendStop(kind)),
     onRefused(kind: OutputKind, shouldRun, error) {
-      if (error instanceof ObsRefusal && error.code === ALREADY[shouldRun ? "running" : "stopped"]) return;
+      if (error instanceof ObsRefusal && error.code === ALREADY[shouldRun ? "running" : "stopped"])
+        return recheck();
       toasts.show(
         failureToast(error, (t) => t(`outputs.${kind}.${shouldRun ? "startFailed" : "stopFailed"}`)),
       );
@@ -78,8 +79,10 @@ export function createOutputs({ obs, toasts }: Core & { obs: ObsLink }) {
 
   return {
     store: store as Readable<OutputStates>,
-    /** The stream's counters, read every 2 s. */
+    /** The stream's counters, read every 2 s while any output runs. */
     streamReading: streamReading as Readable<StreamReading | null>,
+    /** OBS does not announce that its replay buffer has been set up. */
+    recheck,
     /** The phase to show, which answers a tap before OBS does. */
     phaseOf,
     onPhaseChange(listener: () => void) {

@@ -1,10 +1,12 @@
 import { createStore } from "zustand/vanilla";
-import type { ObsLink, ObsResponses } from "../obs";
+import { ignoreObsFailure, type ObsLink, type ObsResponses } from "../obs";
 import {
   afterEvent,
   afterReading,
+  isBusy,
   OFF,
   OUTPUT_KINDS,
+  withoutOldFailure,
   type Output,
   type OutputKind,
   type OutputStatus,
@@ -12,6 +14,8 @@ import {
 import { PROTOCOL } from "./requests";
 
 const POLL_MS = 2000;
+/** Time for a poll that no event outranks. */
+const DOUBT_MS = 4000;
 
 export type OutputStates = Record<OutputKind, Output>;
 export type StreamReading = ObsResponses["GetStreamStatus"] & { askedAt: number; at: number };
@@ -22,6 +26,10 @@ const ALL_OFF: OutputStates = { stream: OFF, record: OFF, replay: OFF, camera: O
 export function trackOutputs(obs: ObsLink) {
   const store = createStore(() => ALL_OFF);
   const streamReading = createStore<StreamReading | null>(() => null);
+  let lastEventAt = -Infinity;
+
+  const updateEach = (update: (kind: OutputKind) => Output) =>
+    store.setState(Object.fromEntries(OUTPUT_KINDS.map((kind) => [kind, update(kind)])));
 
   async function read(known: () => OutputStates) {
     const askedAt = performance.now();
@@ -31,23 +39,36 @@ export function trackOutputs(obs: ObsLink) {
       const result = results[OUTPUT_KINDS.indexOf(kind)];
       return result?.requestStatus.result ? (result.responseData as OutputStatus) : null;
     };
-    const states = { ...known() };
-    for (const kind of OUTPUT_KINDS) {
-      states[kind] = afterReading(states[kind], { kind, status: statusOf(kind), askedAt, now });
-    }
-    store.setState(states);
+    updateEach((kind) => afterReading(known()[kind], { kind, status: statusOf(kind), askedAt, now }));
     const stream = statusOf("stream") as ObsResponses["GetStreamStatus"] | null;
     streamReading.setState(stream && { ...stream, askedAt, at: now }, true);
   }
 
-  for (const kind of OUTPUT_KINDS) {
-    obs.on(PROTOCOL[kind].event, ({ outputState }) =>
-      store.setState((states) => ({ [kind]: afterEvent(states[kind], outputState, performance.now()) })),
-    );
+  const reread = () => read(store.getState);
+  const recheck = () => void reread().catch(ignoreObsFailure);
+
+  /**
+   * When its settings are saved with no output active, OBS rebuilds them all without a word, and crashes
+   * if it is asked about one meanwhile. So idle outputs are left alone.
+   */
+  async function poll() {
+    const now = performance.now();
+    const states = store.getState();
+    if (now - lastEventAt < DOUBT_MS || Object.values(states).some(({ phase }) => isBusy(phase)))
+      await reread();
+    else updateEach((kind) => withoutOldFailure(states[kind], now));
   }
+
+  for (const kind of OUTPUT_KINDS) {
+    obs.on(PROTOCOL[kind].event, ({ outputState }) => {
+      lastEventAt = performance.now();
+      store.setState((states) => ({ [kind]: afterEvent(states[kind], outputState, lastEventAt) }));
+    });
+  }
+  obs.on("CurrentProfileChanged", recheck);
   obs.onLoad(() => read(() => ALL_OFF));
   obs.onReset(() => store.setState(ALL_OFF));
-  obs.poll(POLL_MS, () => read(store.getState));
+  obs.poll(POLL_MS, poll);
 
-  return { store, streamReading };
+  return { store, streamReading, recheck };
 }
