@@ -36,3 +36,21 @@ test("an open sheet or question follows what changes in OBS, or closes", async (
   await expect(sheet).toHaveCount(0);
   expect(obs.received("SetSceneItemEnabled")).toEqual([]);
 });
+
+test("a thin, tall source is pictured no larger than it is drawn", async ({ page, keep }) => {
+  const obs = keep(await startFakeObs());
+  const size = { width: 108, height: 1080 };
+  await obs.call("CreateInput", {
+    sceneName: "Starting Soon",
+    inputName: "Divider",
+    inputKind: "color_source_v3",
+    inputSettings: size,
+  });
+  await connectThroughForm(page, obs);
+  await button(page, "Details of Divider").tap();
+  await expect(page.getByTestId("source-picture").locator("img")).toBeVisible();
+  const [{ imageWidth }] = obs
+    .received("GetSourceScreenshot")
+    .filter(({ sourceName }) => sourceName === "Divider");
+  expect((imageWidth * size.height) / size.width).toBeLessThan(400);
+});

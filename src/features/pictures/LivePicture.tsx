@@ -18,8 +18,6 @@ interface LivePictureProps {
   /** False while it is scrolled out of view: it then keeps its last frame and costs nothing. */
   isInView?: boolean;
   fit?: "contain" | "cover";
-  /** Learns the shape of each frame. */
-  onAspect?: (aspect: number) => void;
 }
 
 /** Fills its parent with a scene's or source's picture. A new frame renders nothing but this. */
@@ -29,7 +27,6 @@ export const LivePicture = memo(function LivePicture({
   width,
   isInView = true,
   fit = "contain",
-  onAspect,
 }: LivePictureProps) {
   const styles = useStyles();
   const pictures = usePictures();
@@ -54,9 +51,6 @@ export const LivePicture = memo(function LivePicture({
           cachePolicy="none"
           transition={0}
           loading="eager"
-          onLoad={
-            onAspect && (({ source: frame }) => frame.height > 0 && onAspect(frame.width / frame.height))
-          }
           style={StyleSheet.absoluteFill}
         />
       ) : (

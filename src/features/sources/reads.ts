@@ -10,8 +10,12 @@ const itemList = z.array(
     sourceUuid: z.string().optional(),
     inputKind: z.string().nullish(),
     isGroup: z.boolean().nullish(),
+    sceneItemTransform: z.object({ sourceWidth: z.number(), sourceHeight: z.number() }).partial().nullish(),
   }),
 );
+
+const aspectOf = ({ sourceWidth = 0, sourceHeight = 0 }) =>
+  sourceWidth > 0 && sourceHeight > 0 ? sourceWidth / sourceHeight : null;
 
 /** A container's items, top first, or null if it has just gone or changed its name. */
 export async function readItems(obs: ObsLink, sceneName: string, isGroup: boolean): Promise<Item[] | null> {
@@ -28,6 +32,7 @@ export async function readItems(obs: ObsLink, sceneName: string, isGroup: boolea
         uuid: item.sourceUuid,
         kind: item.inputKind ?? (item.isGroup ? "group" : "scene"),
         isShown: item.sceneItemEnabled,
+        aspect: aspectOf({ ...item.sceneItemTransform }),
       }));
   } catch (error) {
     if (error instanceof ObsRefusal && error.code !== ObsStatus.notReady) return null;

@@ -52,6 +52,7 @@ function goneRow({ id, source, kind, scene }: Pin): SourceRowModel {
     id: 0,
     container: scene.name,
     isShown: false,
+    aspect: null,
     rowKey: id,
     pinId: id,
     place: scene.name,

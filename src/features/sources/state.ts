@@ -8,6 +8,8 @@ export interface Item extends Identity {
   /** "group", "scene", or OBS's kind of input. */
   kind: string;
   isShown: boolean;
+  /** The source's own width over its height, while it has a picture. */
+  aspect: number | null;
 }
 
 /** Ids repeat between a scene and its groups, so an item is found by both. */

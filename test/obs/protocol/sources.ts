@@ -48,7 +48,7 @@ export function sourceCases(lab) {
     expect(
       (await client.call("GetGroupSceneItemList", { sceneName: "Lower Third" })).sceneItems,
     ).toMatchObject([
-      { sceneItemId: 1, sourceName: "Name Bar" },
+      { sceneItemId: 1, sourceName: "Name Bar", sceneItemTransform: { sourceWidth: 520, sourceHeight: 80 } },
       { sceneItemId: 2, sourceName: "Name Text", sceneItemTransform: { positionX: 24, positionY: 14 } },
     ]);
     expect(await client.refusal("GetSceneItemList", { sceneName: "Lower Third" })).toBe(602);

@@ -21,13 +21,12 @@ interface MonitorProps {
   caveat?: string | null;
   /** The shape of the picture, where it is not that of the canvas. */
   aspect?: number;
-  onAspect?: (aspect: number) => void;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A large live picture, with its tally and its name. */
-export function Monitor({ source, side, caveat, aspect: ownAspect, onAspect, testID, style }: MonitorProps) {
+export function Monitor({ source, side, caveat, aspect: ownAspect, testID, style }: MonitorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [{ width, height }, onLayout] = useSize();
@@ -52,7 +51,6 @@ export function Monitor({ source, side, caveat, aspect: ownAspect, onAspect, tes
           kind="monitor"
           width={Math.min(width, height * aspect)}
           fit={fitsExactly ? "cover" : "contain"}
-          onAspect={onAspect}
         />
       )}
       {side && (

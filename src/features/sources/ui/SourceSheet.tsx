@@ -73,7 +73,7 @@ export function SourceSheet({ source: openedAs, onClose }: { source: string; onC
 
   return (
     <Sheet title={source} onClose={onClose} footer={footer}>
-      <SourcePicture source={source} />
+      <SourcePicture source={source} aspect={uses[0]?.aspect} />
       <Group title={t("sources.usedIn")}>
         {uses.map((use) => {
           const holders = withAncestors(containers, use.container);

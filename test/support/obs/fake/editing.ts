@@ -83,9 +83,9 @@ export function createEditing({ world, switching, handlers: { GetSourceScreensho
       const scene = findScene(world, address);
       world.emit("SceneNameChanged", { oldSceneName: rename(scene, newSceneName), ...sceneFields(scene) });
     },
-    CreateInput({ inputName, inputKind, sceneItemEnabled, ...address }) {
+    CreateInput({ inputName, inputKind, inputSettings, sceneItemEnabled, ...address }) {
       const scene = findScene(world, address);
-      const { layer } = colourInput(inputName, "#d1d1d1", world.plan.canvas);
+      const { layer } = colourInput(inputName, "#d1d1d1", { ...world.plan.canvas, ...inputSettings });
       const sound = AUDIO_KINDS.test(inputKind) ? () => [] : undefined;
       const input = create({ name: inputName, kind: inputKind, layer, sound });
       return { inputUuid: input.uuid, ...place(scene, input, sceneItemEnabled) };
