@@ -1,9 +1,9 @@
-import getPort from "get-port";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { WebSocketServer } from "ws";
 import { createStore } from "zustand/vanilla";
+import { reservePort } from "../support/loopback";
 import { launch, obsForTest } from "./rig";
 
 const reasonOf = (attempt) => attempt.then(() => "connected").catch((error) => error.reason);
@@ -52,7 +52,7 @@ test("a server that refuses the handshake is told apart from a closed port", asy
   const website = createServer((_, response) => response.writeHead(400, { Connection: "close" }).end());
   const address = await addressOf(website.listen(0, "127.0.0.1"));
   expect(await reasonOf(app.connect({ address }))).toBe("outdated");
-  const closed = { host: "127.0.0.1", port: await getPort({ host: "127.0.0.1" }) };
+  const closed = { host: "127.0.0.1", port: await reservePort() };
   expect(await reasonOf(app.connect({ address: closed }))).toBe("unreachable");
 });
 

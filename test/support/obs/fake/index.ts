@@ -6,6 +6,7 @@ import { DEMO_SHOW } from "../../../../src/features/demo/studio/show";
 import { asResult, createStudio } from "../../../../src/features/demo/studio/studio";
 import { announceRemoved } from "../../../../src/features/demo/studio/collections";
 import { air, airedInputs, type StudioEvent } from "../../../../src/features/demo/studio/world";
+import { reservePort } from "../../loopback";
 import { TEST_CANVAS, testCollections } from "../collections";
 import { TEST_FPS, TEST_KBPS, type ObsHandle, type ObsOptions } from "../handle";
 import { converse } from "./conversation";
@@ -91,7 +92,7 @@ export async function startFakeObs(options: FakeObsOptions = {}) {
     const onIdentify = (isAccepted: boolean) => logins.push(isAccepted);
     converse(wire, { world, version, password: obs.password, answer, passEvent, onIdentify });
   });
-  const port = await listener.open(options.port ?? 0);
+  const port = await listener.open(options.port ?? (await reservePort()));
 
   async function kill() {
     await listener.close();

@@ -3,8 +3,8 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import getPort from "get-port";
 import { dialObs, type ObsSession } from "../../../../src/features/obs";
+import { reservePort } from "../../loopback";
 import { TEST_CANVAS } from "../collections";
 import type { ObsHandle, ObsOptions } from "../handle";
 import { writeConfiguration } from "./configuration";
@@ -21,7 +21,7 @@ const REACH_FOR_QUIT_MS = 600;
  */
 export async function startRealObs(options: ObsOptions = {}) {
   // OBS cannot be bound to loopback, so it gets a password unless a test asks for none.
-  const { password = randomUUID(), port = await getPort(), canvas = TEST_CANVAS } = options;
+  const { password = randomUUID(), port = await reservePort(), canvas = TEST_CANVAS } = options;
   const endpoint = { url: `ws://127.0.0.1:${port}`, host: "127.0.0.1", port, password };
   const display = await startDisplay();
   const home = await mkdtemp(join(tmpdir(), "scenelamp-obs-"));

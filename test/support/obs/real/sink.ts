@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { connect, createServer, type Socket } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { execa } from "execa";
-import getPort from "get-port";
+import { reservePort } from "../../loopback";
 import type { StreamService } from "../handle";
 
 const HOST = "127.0.0.1";
@@ -10,7 +10,7 @@ const DIAL_RETRY_MS = 25;
 
 /** ffmpeg speaks RTMP for us. It takes one caller and does not say when it listens, so we keep trying. */
 async function startReceiver(caller: Socket) {
-  const port = await getPort({ host: HOST });
+  const port = await reservePort();
   const ffmpeg = execa({
     stdio: "ignore",
     reject: false,
@@ -28,7 +28,7 @@ async function startReceiver(caller: Socket) {
 
 /** A streaming service on loopback, which is down until `restore` is called. */
 export async function createSink(): Promise<StreamService & { url: string }> {
-  const port = await getPort({ host: HOST });
+  const port = await reservePort();
   const callers = new Set<Socket>();
   let bytes = 0;
 
