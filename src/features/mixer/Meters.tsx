@@ -1,45 +1,18 @@
-import { palettes } from "@scenelamp/contract/palette";
-import { Group, LinearGradient, Rect, RoundedRect } from "@shopify/react-native-skia";
-import { useEffect, useEffectEvent } from "react";
-import { useDerivedValue, useSharedValue, type SharedValue } from "react-native-reanimated";
+import { Picture } from "@shopify/react-native-skia";
+import { useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 import { useColors } from "../../app/theme";
 import { Drawing } from "../../components/Drawing";
 import { TRACK_HEIGHT } from "../../components/Slider";
 import { ROW_HEIGHT, TRACK } from "./ChannelRow";
-import { FLOOR_DB } from "./channels";
 import { useDesk, useMixer } from "./hooks";
 import type { Levels } from "./levels";
+import { createMeterTools, recordMeters, shareOfScale, type Reading } from "./meterPicture";
 
-const PEAK_WIDTH = 2;
-const share = (db = FLOOR_DB) => 1 - db / FLOOR_DB;
-
-// As in OBS: green up to −20 dB, yellow up to −9 dB, then red. They are lamps, so both themes share them.
-const { healthy, warning, program } = palettes.dark;
-const ZONES = {
-  colors: [healthy, healthy, warning, warning, program, program],
-  positions: [FLOOR_DB, -20, -20, -9, -9, 0].map((db) => share(db)),
-};
-
-/** For each row, in points: where its bar ends, and where its held peak stands. */
-type Lengths = { bar: number; peak: number }[];
-
-interface MeterProps {
-  row: number;
-  lengths: SharedValue<Lengths>;
-}
-
-function Meter({ row, lengths }: MeterProps) {
-  const barWidth = useDerivedValue(() => lengths.get()[row]?.bar ?? 0);
-  const peakX = useDerivedValue(() => (lengths.get()[row]?.peak ?? 0) - PEAK_WIDTH);
-  const y = row * ROW_HEIGHT;
-  return (
-    <>
-      <RoundedRect x={0} y={y} width={barWidth} height={TRACK_HEIGHT} r={TRACK_HEIGHT / 2} />
-      <Rect x={peakX} y={y} width={PEAK_WIDTH} height={TRACK_HEIGHT} />
-    </>
-  );
-}
+const areSame = (a: Reading[], b: Reading[]) =>
+  a.length === b.length && a.every((reading, row) => shallow(reading, b[row]));
 
 interface MetersProps {
   /** The channels in view, and the row of the first. */
@@ -53,19 +26,25 @@ export function Meters({ names, firstRow, width }: MetersProps) {
   const { quiet } = useColors();
   const { watchLevels, wishedMutes } = useMixer();
   const wishes = useStore(wishedMutes);
-  const mutes = useDesk(({ sounds }) => names.map((name) => wishes.get(name) ?? sounds.get(name)?.isMuted));
-  const lengths = useSharedValue<Lengths>([]);
+  const mutes = useDesk(({ sounds }) =>
+    names.map((name) => wishes.get(name) ?? sounds.get(name)?.isMuted ?? false),
+  );
+  const tools = useMemo(() => createMeterTools(width, quiet), [width, quiet]);
+  const readings = useSharedValue<Reading[]>([]);
+  const picture = useDerivedValue(() => recordMeters(tools, readings.get(), mutes));
 
+  // Kept here as well, since reading a shared value waits for the UI thread.
+  const drawn = useRef<Reading[]>([]);
   const draw = useEffectEvent((levels: Levels) => {
-    const points = (db?: number) => Math.round(share(db) * width);
-    lengths.set(
-      names.map((name) => ({ bar: points(levels.get(name)?.db), peak: points(levels.get(name)?.peakDb) })),
-    );
+    const points = (db?: number) => Math.round(shareOfScale(db) * width);
+    const next = names
+      .map((name) => levels.get(name))
+      .map((level) => ({ bar: points(level?.db), peak: points(level?.peakDb) }));
+    if (areSame(next, drawn.current)) return;
+    drawn.current = next;
+    readings.set(next);
   });
   useEffect(() => watchLevels((levels) => draw(levels)), [watchLevels]);
-
-  const metersOf = (muted: boolean) =>
-    mutes.map((isMuted = false, row) => isMuted === muted && <Meter key={row} row={row} lengths={lengths} />);
 
   return (
     <Drawing
@@ -73,13 +52,7 @@ export function Meters({ names, firstRow, width }: MetersProps) {
       height={(names.length - 1) * ROW_HEIGHT + TRACK_HEIGHT}
       style={{ position: "absolute", top: firstRow * ROW_HEIGHT + TRACK.top, left: TRACK.left }}
     >
-      <Group>
-        <LinearGradient start={{ x: 0, y: 0 }} end={{ x: width, y: 0 }} {...ZONES} />
-        {metersOf(false)}
-      </Group>
-      <Group color={quiet} opacity={0.35}>
-        {metersOf(true)}
-      </Group>
+      <Picture picture={picture} />
     </Drawing>
   );
 }
