@@ -111,7 +111,7 @@ export function createObsLink({
     send(
       requests.map(({ requestType }) => requestType),
       async (session) => {
-        const results = requests.length > 0 ? await session.callBatch(requests) : [];
+        const results = await session.callBatch(requests);
         if (results.some(({ requestStatus }) => requestStatus.code === ObsStatus.notReady)) {
           throw new ObsRefusal(ObsStatus.notReady);
         }
@@ -144,6 +144,7 @@ export function createObsLink({
     onReset: (reset) => resets.push(reset),
 
     async requestEach(requestType, subjects) {
+      if (subjects.length === 0) return [];
       const results = await batch(subjects.map((requestData) => ({ requestType, requestData })));
       return results.map(({ requestStatus, responseData }) =>
         requestStatus.result ? (responseData as never) : null,

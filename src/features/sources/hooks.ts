@@ -25,8 +25,8 @@ export function useSideView(side: Side) {
   );
 }
 
-/** Whether the program scene, and so its picture, is known to differ from what viewers get. */
-export function useHasUnairedEdits() {
+/** How the program scene, and so its picture, is known to differ from what viewers get. */
+export function useProgramDifference() {
   const sources = useSources();
   const scene = useFrozenScene();
   const current = useStore(sources.store, (containers) =>
@@ -35,5 +35,9 @@ export function useHasUnairedEdits() {
   const aired = useStore(sources.aired, ({ containers }) =>
     scene === null ? undefined : containers.get(scene),
   );
-  return differ(aired, current);
+  const isBlackedOut = useStore(sources.isBlackedOut);
+  const isDeleted = useScenesState(({ studioMode, program }) => studioMode && program === null);
+  if (isDeleted) return "deletedOnAir";
+  if (isBlackedOut) return "blackedOut";
+  return differ(aired, current) ? "unairedEdits" : null;
 }

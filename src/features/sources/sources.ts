@@ -4,6 +4,7 @@ import { withEntry, withoutEntry } from "../../shared/maps";
 import type { ObsLink } from "../obs";
 import type { Pictures } from "../pictures";
 import type { Scenes } from "../scenes";
+import { watchForBlackout } from "./blackout";
 import { createFilters } from "./filters";
 import { mirrorSources } from "./mirror";
 import { createPins } from "./pins/pins";
@@ -54,6 +55,7 @@ export async function createSources({
     onRenamed,
     pins: await createPins(core, scenes, mirror),
     filters: createFilters(core, obs, refreshPictures),
+    isBlackedOut: watchForBlackout({ obs, scenes, containers: store, aired: visibility.aired }),
     undoable,
     shownUses,
     async hideEverywhere(source: string) {

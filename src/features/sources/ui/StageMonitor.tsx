@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Monitor, useScenesState, type Side } from "../../scenes";
-import { useHasUnairedEdits } from "../hooks";
+import { useProgramDifference } from "../hooks";
 
 interface StageMonitorProps {
   side: Side;
@@ -13,9 +13,7 @@ interface StageMonitorProps {
 export function StageMonitor({ side, testID = `${side}-picture`, style }: StageMonitorProps) {
   const { t } = useTranslation();
   const scene = useScenesState((state) => state[side]);
-  const isDeleted = useScenesState(({ studioMode, program }) => studioMode && program === null);
-  const hasUnairedEdits = useHasUnairedEdits();
-  const difference = isDeleted ? "deletedOnAir" : hasUnairedEdits && "unairedEdits";
+  const difference = useProgramDifference();
   const caveat = difference && side === "program" ? t(`sources.${difference}`) : null;
   return <Monitor source={scene} side={side} caveat={caveat} testID={testID} style={style} />;
 }

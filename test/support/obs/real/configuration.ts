@@ -49,6 +49,7 @@ const savedCollection = ({ name, program, scenes, groups, inputs, devices }: Tes
   current_program_scene: program,
   current_transition: "Fade",
   transition_duration: 300,
+  quick_transitions: [{ id: 1, name: "Fade", duration: 300, fade_to_black: true, hotkeys: [] }],
   scene_order: scenes.map((scene) => ({ name: scene.name })),
   sources: [...inputs.map(savedInput), ...scenes.map((scene) => savedContainer("scene", scene))],
   groups: groups.map((group) => savedContainer("group", group)),

@@ -64,5 +64,10 @@ export async function startRealObs(options: ObsOptions = {}) {
     freeze: () => running?.freeze(),
     thaw: () => running?.thaw(),
   };
-  return { ...obs, film: () => filmOutput(session, canvas) };
+  return {
+    ...obs,
+    film: () => filmOutput(session, canvas),
+    /** Studio mode's button. A second press fades back. */
+    pressFadeToBlack: () => session.call("TriggerHotkeyByName", { hotkeyName: "OBSBasic.QuickTransition.1" }),
+  };
 }
