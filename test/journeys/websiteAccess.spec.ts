@@ -16,12 +16,14 @@ async function expectNoViolations(page) {
   }
 }
 
-test("every page passes axe in light and dark, and fits a small phone in German", async ({
+test("every page passes axe in light and dark, logs nothing, and fits a small phone in German", async ({
   page,
   server,
   device,
 }) => {
   test.slow();
+  const logged = [];
+  page.on("console", (message) => logged.push(message.text()));
   for (const path of PUBLIC_PAGES) {
     await page.goto(server.url + path);
     await expectNoViolations(page);
@@ -54,4 +56,5 @@ test("every page passes axe in light and dark, and fits a small phone in German"
   }
   await expect(page).toHaveTitle("Konto · Scenelamp");
   await expect(page.locator("body")).toHaveCSS("background-color", "rgb(245, 239, 229)");
+  expect(logged).toEqual([]);
 });

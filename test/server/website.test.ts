@@ -49,7 +49,8 @@ describe("the website's cookie", () => {
     { "sec-fetch-site": "same-site" },
   ])("does nothing for a request with %j", async (foreign) => {
     const headers = { cookie, ...foreign };
-    expect(await server.request("GET", "/me", { headers })).toMatchObject(FOREIGN);
+    for (const path of ["/me", "/auth/session"])
+      expect(await server.request("GET", path, { headers })).toMatchObject(FOREIGN);
     expect(await server.request("DELETE", "/account", { headers })).toMatchObject(FOREIGN);
     const socket = await openSocket(server.url, headers);
     socket.send({ type: "auth" });
@@ -69,6 +70,10 @@ describe("the website's cookie", () => {
     const answer = await server.request("POST", "/auth/logout", { headers });
     expect(answer.headers.get("set-cookie")).toMatch(/^scenelamp=;/);
     expect(await server.request("GET", "/me", { headers })).toMatchObject(refused(401, "signedOut"));
+    expect(await server.request("GET", "/auth/session", { headers })).toMatchObject({
+      status: 200,
+      body: { account: null },
+    });
   });
 });
 

@@ -22,5 +22,8 @@ export const accountSchema = z.object({
   trialEndsAt: z.iso.datetime(),
 });
 
+/** `GET /auth/session`. */
+export const sessionSchema = z.object({ account: accountSchema.nullable() });
+
 export type Account = z.infer<typeof accountSchema>;
 export type Plan = Account["plan"];

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { accountSchema, codeSentSchema, tokenSchema } from "../account";
+import { accountSchema, codeSentSchema, sessionSchema, tokenSchema } from "../account";
 import { saveAnswerSchema, settingsAnswerSchema, type Edit } from "../settings";
 import type { ApiRequest } from "./api";
 
@@ -17,6 +17,7 @@ export const routes = {
     route({ method: "POST", path: "/auth/login", body: { email, code }, schema: tokenSchema }),
   signInWithCookie: (email: string, code: string) =>
     route({ method: "POST", path: "/auth/session", body: { email, code }, schema: nothing }),
+  session: () => route({ path: "/auth/session", schema: sessionSchema }),
   signOut: () => route({ method: "POST", path: "/auth/logout", schema: nothing }),
   me: () => route({ path: "/me", schema: accountSchema }),
   deleteAccount: () => route({ method: "DELETE", path: "/account", schema: nothing }),

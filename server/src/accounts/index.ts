@@ -36,12 +36,17 @@ export function registerAccounts(app: App, basics: Basics, mailer: Mailer): Acco
   const credentials = createCredentials(basics.publicUrl);
   const deletionHooks: DeletionHook[] = [];
 
-  async function requireSignIn(request: FastifyRequest) {
+  async function signInOf(request: FastifyRequest) {
     const token = credentials.tokenOf(request);
     const sessionId = token && sessionIdOf(token);
     const account = sessionId && (await resumeSession(db, sessionId, clock.now()));
-    if (!account) throw refusal("signedOut", "Sign in first.");
-    Object.assign(request, { account, sessionId });
+    return account ? { account, sessionId } : undefined;
+  }
+
+  async function requireSignIn(request: FastifyRequest) {
+    const signIn = await signInOf(request);
+    if (!signIn) throw refusal("signedOut", "Sign in first.");
+    Object.assign(request, signIn);
   }
 
   app.decorateRequest("account");
@@ -49,6 +54,8 @@ export function registerAccounts(app: App, basics: Basics, mailer: Mailer): Acco
   registerSignIn(app, basics, mailer, credentials);
 
   app.get("/me", { onRequest: requireSignIn }, (request) => request.account);
+  // The website has to ask this of every visitor, and a browser reports each 401 as an error.
+  app.get("/auth/session", async (request) => ({ account: (await signInOf(request))?.account ?? null }));
 
   app.post("/auth/logout", { onRequest: requireSignIn }, async ({ sessionId }, reply) => {
     await inTransaction(db, (transaction) => endSessions(transaction, eq(sessions.id, sessionId)));

@@ -120,11 +120,12 @@ export function createSession({ api, dial, storage, newId }: SessionNeeds) {
   async function check() {
     const turn = ++latestCheck;
     try {
-      const profile = await api.request(routes.me());
-      if (turn === latestCheck) enter(profile);
-    } catch (error) {
+      const { account } = await api.request(routes.session());
       if (turn !== latestCheck) return;
-      if (failureOf(error) === "unauthorized") return lapse();
+      if (account) enter(account);
+      else lapse();
+    } catch {
+      if (turn !== latestCheck) return;
       if (store.getState().status === "checking") become({ status: "unreachable" });
       backoff.schedule();
     }
