@@ -45,6 +45,11 @@
   justify-content: space-between;
   margin-inline: -12px;
   font-variant-numeric: tabular-nums;
+  /* Its countdown is there to be read. */
+  & button[data-look]:disabled {
+    color: var(--quiet);
+    opacity: 1;
+  }
 }
 
 .inset {

@@ -38,7 +38,7 @@
 }
 
 .iconWell {
-  display: grid;
+  display: var(--icon-well, grid);
   flex: none;
   place-items: center;
   width: 2em;

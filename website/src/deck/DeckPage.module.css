@@ -119,6 +119,7 @@
     inset: auto 8px calc(var(--tab-bar) + 8px);
     gap: 8px;
     padding: 12px;
+    border-color: var(--accent);
     box-shadow: var(--lift);
     & legend {
       position: absolute;
@@ -147,7 +148,7 @@
 }
 
 @media (width >= 1100px) {
-  .tilePanel + .arranged {
+  .editor:has(.tilePanel) .standing {
     display: none;
   }
   .editor {

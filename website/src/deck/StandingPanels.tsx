@@ -12,7 +12,7 @@ export function StarterPanel({ isBlank, onKeep, onBlank }: StarterPanelProps) {
   const { t } = useTranslation();
   const start = isBlank ? "blank" : "starter";
   return (
-    <section className={css.panel}>
+    <section className={`${css.panel} ${css.standing}`}>
       <div>
         <h2>{t(`deck.${start}.title`)}</h2>
         <p className="caption">{t(`deck.${start}.detail`)}</p>
@@ -30,7 +30,7 @@ export function StarterPanel({ isBlank, onKeep, onBlank }: StarterPanelProps) {
 export function ArrangedPanel({ count, onClear }: { count: number; onClear: () => void }) {
   const { t } = useTranslation();
   return (
-    <section className={`${css.panel} ${css.arranged}`}>
+    <section className={`${css.panel} ${css.standing}`}>
       <div>
         <h2>{t("deck.count", { count })}</h2>
         <p className="caption">{t("deck.howTo")}</p>

@@ -66,6 +66,12 @@
   padding: 16px var(--gutter);
 }
 
+@media (1000px <= width < 1160px) {
+  .tabs svg {
+    display: none;
+  }
+}
+
 @media (width < 1000px) {
   .frame {
     --header: 56px;

@@ -23,3 +23,10 @@
     font-size: 1rem;
   }
 }
+
+/* Every row of a list has the same icon, and a phone needs its room for the words. */
+@media (width < 440px) {
+  .row {
+    --icon-well: none;
+  }
+}

@@ -54,7 +54,7 @@ export const account: typeof english.account = {
     hint: "Die App zeigt Chat und Ereignisse dieses Kanals. Ein leeres Feld heißt: kein Kanal.",
   },
   aoePlayerId: {
-    title: "Profil in Age of Empires IV",
+    title: "Profil in Age of Empires\u00a0IV",
     label: "Spieler-ID oder Profil-Link",
     hint: "Füge den Link zu deinem Profil auf aoe4world.com oder ageofempires.com ein. Ein leeres Feld blendet die Rang-Karte aus.",
   },

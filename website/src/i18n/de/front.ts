@@ -56,7 +56,7 @@ export const front: typeof english.front = {
   },
   more: {
     name: "Auch an Bord",
-    title: "Alles, wofür du bisher Alt-Tab brauchtest",
+    title: "Alles, wofür du bisher Alt+Tab brauchtest",
     detail: "Richte ein, was du brauchst. Der Rest bleibt aus dem Blick.",
     points: {
       health: {

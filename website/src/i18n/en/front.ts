@@ -52,7 +52,7 @@ export const front = {
   },
   more: {
     name: "Also on board",
-    title: "Everything you used to Alt-Tab for",
+    title: "Everything you used to Alt+Tab for",
     detail: "Set up what you need. The rest stays out of sight.",
     points: {
       health: {
