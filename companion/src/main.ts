@@ -1,13 +1,12 @@
 import type { AddressInfo } from "node:net";
 import { homedir, hostname } from "node:os";
 import { join } from "node:path";
-import { parseArgs } from "node:util";
-import { COMPANION_PORT, MAX_NAME_LENGTH } from "@scenelamp/contract/companion";
-import envPaths from "env-paths";
+import { MAX_NAME_LENGTH } from "@scenelamp/contract/companion";
 import open from "open";
 import { openConfig } from "./config";
 import { SIGNIFY_ROOTS } from "./hue";
 import { createLinuxPlayers } from "./linux";
+import { readOptions, USAGE } from "./options";
 import { createCompanionServer } from "./server";
 import { createWindowsPlayers } from "./windows";
 import { startPowerShell } from "./windows/shell";
@@ -16,13 +15,8 @@ import { startPowerShell } from "./windows/shell";
 const TIME_TO_READ_MS = 15_000;
 
 async function start() {
-  const { values: options } = parseArgs({
-    options: {
-      host: { type: "string", default: "0.0.0.0" },
-      port: { type: "string", default: String(COMPANION_PORT) },
-      data: { type: "string", default: envPaths("scenelamp-companion", { suffix: "" }).config },
-    },
-  });
+  const options = readOptions(process.argv.slice(2));
+  if (options.help) return console.log(USAGE);
 
   const config = await openConfig(options.data, [join(homedir(), "Music")]);
   const players = process.platform === "win32" ? createWindowsPlayers(startPowerShell) : createLinuxPlayers();
@@ -32,7 +26,7 @@ async function start() {
     desktop: { ...players, openLink: open },
     hueTrust: { roots: SIGNIFY_ROOTS },
   });
-  await app.listen({ host: options.host, port: Number(options.port) });
+  await app.listen({ host: options.host, port: options.port });
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.once(signal, () => void app.close());
 
   const page = `http://localhost:${(app.server.address() as AddressInfo).port}/`;

@@ -12,11 +12,11 @@ const STYLE = `
 body { max-width: 680px; margin: auto; padding: 40px 16px; background: var(--page); color: var(--ink);
   font: 16px/1.4 system-ui, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; gap: 16px; }
-h1 { font-size: 22px; }
+h1 { font-size: 22px; line-height: 1.2; }
 h2 { margin: 24px 4px 8px; color: var(--quiet); font-size: 12px; letter-spacing: 0.6px; text-transform: uppercase; }
 small { display: block; color: var(--quiet); font-size: 14px; }
 strong { font-weight: 600; }
-footer { margin-top: 32px; text-align: center; }
+footer { margin-top: 32px; text-align: center; text-wrap: balance; }
 .running { color: var(--healthy); }
 .running::before { content: "● "; }
 .problem { color: var(--danger); }
@@ -38,7 +38,8 @@ footer { margin-top: 32px; text-align: center; }
 .adding div { display: flex; flex-wrap: wrap; gap: 8px; }
 label { color: var(--quiet); font-size: 14px; font-weight: 600; }
 input, button { min-height: 44px; border-radius: 12px; font: inherit; }
-input { flex: 1 1 240px; min-width: 0; padding: 0 12px; border: 1px solid var(--line); background: var(--page); color: inherit; }
+.adding button { flex: 1; }
+input { flex: 99 1 240px; min-width: 0; padding: 0 12px; border: 1px solid var(--line); background: var(--page); color: inherit; }
 input::placeholder { color: var(--quiet); }
 input[aria-invalid="true"] { border-color: var(--danger); }
 button { padding: 0 16px; border: 0; background: var(--well); color: var(--ink); font-weight: 600; white-space: nowrap; cursor: pointer; }

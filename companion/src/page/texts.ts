@@ -27,7 +27,7 @@ const en = {
   folderMissing: "Not found on this PC",
   remove: "Remove",
   folderLabel: "Add a folder",
-  folderHint: "Paste its path from your file manager",
+  folderHint: "Paste the folder’s path",
   allow: "Allow folder",
   folderProblems: {
     notWhole: "Enter a folder’s whole path, such as D:\\Sounds or /home/me/Sounds.",
@@ -70,7 +70,7 @@ const de: Texts = {
   folderMissing: "Auf diesem PC nicht gefunden",
   remove: "Entfernen",
   folderLabel: "Ordner hinzufügen",
-  folderHint: "Pfad aus dem Dateimanager einfügen",
+  folderHint: "Pfad des Ordners einfügen",
   allow: "Ordner freigeben",
   folderProblems: {
     notWhole: "Gib den ganzen Pfad eines Ordners ein, etwa D:\\Sounds oder /home/ich/Sounds.",

@@ -44,7 +44,7 @@ function codeView(t: Texts, { code, now, addresses }: PairingFacts) {
 }
 
 export function pairingView(t: Texts, facts: PairingFacts) {
-  const dates = new Intl.DateTimeFormat(t.language, { dateStyle: "long", timeStyle: "short" });
+  const dates = new Intl.DateTimeFormat(t.language, { dateStyle: "medium", timeStyle: "short" });
   const rows = facts.devices.map(({ id, name, pairedAt }) =>
     row(name, html`<small>${t.pairedOn(dates.format(new Date(pairedAt)))}</small>`, {
       action: "/page/devices/revoke",
