@@ -90,19 +90,31 @@ it("finishes a request that is under way when it shuts down", async () => {
   await stopped;
 });
 
-it.each([
-  ["nothing, as on a browser's spare connection", ""],
-  ["half a request", "GET /health HTTP/1.1\r\n"],
-  ["a request and half of the next", "GET /health HTTP/1.1\r\nHost: a\r\n\r\nGET /health HTTP/1.1\r\n"],
-])("shuts down without waiting for a client that has sent %s", async (_, sent) => {
+it("shuts down although clients have fallen silent at every step", async () => {
+  const upgrade = (path) =>
+    `GET ${path} HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n` +
+    "Sec-WebSocket-Version: 13\r\nSec-WebSocket-Key: dGhlIHNhbXBsZSBub25jZQ==\r\n\r\n";
+  const lastWords = [
+    "",
+    "GET /health HTTP/1.1\r\n",
+    "GET /health HTTP/1.1\r\nHost: a\r\n\r\nGET /health HTTP/1.1\r\n",
+    "POST /auth/login HTTP/1.1\r\nHost: a\r\nContent-Type: application/json\r\nContent-Length: 9\r\n\r\n{",
+    upgrade("/chat"),
+    upgrade("/%zz"),
+  ];
   const leaving = await server.startTwin();
-  const client = connect(Number(new URL(leaving.url).port), "127.0.0.1").resume();
-  onTestFinished(() => void client.destroy());
-  await once(client, "connect");
-  client.write(sent);
+  const address = { host: "127.0.0.1", port: Number(new URL(leaving.url).port), allowHalfOpen: true };
+  const hangUps = [];
+  for (const words of lastWords) {
+    const client = connect(address).resume();
+    onTestFinished(() => void client.destroy());
+    hangUps.push(new Promise((resolve) => client.on("end", resolve).on("error", resolve)));
+    await once(client, "connect");
+    client.write(words);
+  }
   await leaving.request("GET", "/health");
   await leaving.pause();
-  await eventually(() => client.closed).toBe(true);
+  expect(await Promise.all(hangUps)).toHaveLength(lastWords.length);
 });
 
 it("deletes an account in the middle of its saves, and tells those that come too late", async () => {

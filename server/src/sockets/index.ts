@@ -15,8 +15,6 @@ import { type Connection, createConnection } from "./connection";
 import { createHub } from "./hub";
 
 const AUTH_TIMEOUT_MS = 10_000;
-// By default, a sleeping phone that never answers our close would hold up a shutdown for 30 s.
-const SOCKET_OPTIONS = { maxPayload: MAX_FRAME_BYTES, closeTimeout: 2000 };
 
 /** A signed-in socket. If a listener throws, that is logged and the client is asked to reconnect. */
 export interface SocketClient {
@@ -71,7 +69,7 @@ export async function registerSockets(app: App, context: Omit<ServerContext, "so
   }
 
   await app.register(websocket, {
-    options: SOCKET_OPTIONS,
+    options: { maxPayload: MAX_FRAME_BYTES },
     // These are the client's faults, such as an oversized frame, and ws has already begun to close.
     errorHandler: (err, _socket, request) => request.log.debug({ err }, "A socket broke the protocol"),
     preClose(done) {
