@@ -36,20 +36,28 @@ export function openBrowser(server) {
     return schema.parse(answer.body);
   }
 
-  class SocketWithCookie extends WebSocket {
-    constructor(url) {
-      super(url, { headers: headers() });
-    }
-  }
-
   function openTab() {
+    let [isListening, unanswered] = [false, 0];
+    class SocketWithCookie extends WebSocket {
+      constructor(url) {
+        super(url, { headers: headers() });
+        this.once("message", () => (isListening = true));
+      }
+    }
+    function counted(asked) {
+      unanswered++;
+      return request(asked).finally(() => unanswered--);
+    }
+
     const dial = createDial(server.url, SocketWithCookie);
-    const session = createSession({ api: { request }, dial, storage, newId: randomUUID });
+    const session = createSession({ api: { request: counted }, dial, storage, newId: randomUUID });
     const state = session.store.getState;
     onTestFinished(session.close);
     return {
       session,
       state,
+      /** Until then, the tab is still going to ask whose cookie it holds. */
+      isAtRest: () => isListening && unanswered === 0,
       syncState: () => state().workspace.sync.state.getState(),
       signIn: async (email) => session.signIn(email, await server.askForCode(email)),
       addMessage: async (text) => state().workspace.sync.edit.add("quickMessages", { text }),

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { startServer } from "../support/server";
 import { signedIn } from "../support/server/people";
-import { waitFor } from "../support/waiting";
+import { waitFor, waitUntil } from "../support/waiting";
 import { openBrowser } from "./rig";
 
 const FIFTEEN_DAYS = 15 * 24 * 60 * 60 * 1000;
@@ -17,6 +17,7 @@ async function signedInTab() {
   const tab = browser.openTab();
   await tab.signIn(user.email);
   await waitFor(() => expect(tab.syncState()).toMatchObject({ phase: "synced", isLoaded: true }));
+  await waitUntil(tab.isAtRest);
   const savedMessages = async () => (await user.settings()).quickMessages.map(({ text }) => text).sort();
   return { user, browser, tab, savedMessages };
 }

@@ -5,7 +5,7 @@ import { prepareDatabase } from "../../../dev/server/postgres";
 import { setPlan } from "../../../server/src/accounts/plans";
 import { reservePort } from "../loopback";
 import { movableClock } from "./clock";
-import { cutConnections, dropDatabase, newDatabaseName } from "./database";
+import { administer, cutConnections, dropDatabase, newDatabaseName } from "./database";
 import { visitor } from "./visitor";
 
 export const STAND_IN_WEBSITE = join(import.meta.dirname, "website");
@@ -17,6 +17,8 @@ export const STAND_IN_WEBSITE = join(import.meta.dirname, "website");
 export async function startServer(overrides = {}) {
   const databaseName = newDatabaseName();
   const databaseUrl = await prepareDatabase(databaseName);
+  // On a busy disk, a burst of commits could outlast the server's time limits.
+  await administer(`alter database ${databaseName} set synchronous_commit = off`);
   const mails = [];
   const logs: string[] = [];
   const catcher = await startMailCatcher((mail) => mails.push(mail));
