@@ -6,12 +6,17 @@ import { build } from "esbuild";
 const REQUIRE = `import { createRequire as makeRequire } from "node:module";
 const require = makeRequire(import.meta.url);`;
 
+const ENTRY = join(import.meta.dirname, "src/main.ts");
+
 /** Makes a folder that runs as `node FOLDER`, with nothing else installed. */
-export async function bundleServer({ websiteFolder, target }: { websiteFolder: string; target: string }) {
+export async function bundleServer(
+  { websiteFolder, target }: { websiteFolder: string; target: string },
+  entry = ENTRY,
+) {
   const main = "src/main.js";
   await rm(target, { recursive: true, force: true });
   await build({
-    entryPoints: [join(import.meta.dirname, "src/main.ts")],
+    entryPoints: [entry],
     outfile: join(target, main),
     bundle: true,
     platform: "node",

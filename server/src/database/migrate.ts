@@ -19,6 +19,9 @@ export async function withConnection<Result>(url: string, work: (client: pg.Clie
 
 export const migrateDatabase = (url: string, migrationsFolder: string) =>
   withConnection(url, async (client) => {
+    const { rows } = await client.query<{ server_encoding: string }>("show server_encoding");
+    // Any other would work until the first emoji.
+    if (rows[0]?.server_encoding !== "UTF8") throw new Error("The database must have the encoding UTF8.");
     // Servers that start together take turns. The lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('scenelamp migrations'))");
     await migrate(drizzle(client), { migrationsFolder });

@@ -10,7 +10,8 @@ export function describeError(thrown: unknown) {
   const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
   if (!(error instanceof Error)) return { type: typeof error, message: "Not an error object", stack: "" };
   const { name, message, stack = "", code } = error as NodeJS.ErrnoException;
-  return { type: name, message, stack, code };
+  // A failure to reach both addresses of `localhost` has only a code.
+  return { type: name, message: message || (code ?? ""), stack, code };
 }
 
 /** A query string can hold an OAuth code. */

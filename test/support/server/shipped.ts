@@ -12,11 +12,11 @@ import { STAND_IN_WEBSITE } from "./realServer";
 import { visitor } from "./visitor";
 
 /** The server as it ships: bundled into a folder outside the checkout, with an empty database and SMTP. */
-export async function installServer() {
+export async function installServer(entry = undefined) {
   const databaseName = newDatabaseName();
-  await administer(`create database ${databaseName}`);
+  await administer(`create database ${databaseName} template template0 encoding 'UTF8'`);
   const folder = await mkdtemp(join(tmpdir(), "scenelamp-server-"));
-  await bundleServer({ websiteFolder: STAND_IN_WEBSITE, target: folder });
+  await bundleServer({ websiteFolder: STAND_IN_WEBSITE, target: folder }, entry);
   const mails = [];
   const catcher = await startMailCatcher((mail) => mails.push(mail));
   const children = [];
@@ -41,7 +41,7 @@ export async function installServer() {
     return child;
   }
 
-  /** Give its accounts no Twitch channel: this server would dial the real Twitch. */
+  /** With the shipped entry, give its accounts no Twitch channel: it would dial the real Twitch. */
   async function serve(settings = {}) {
     const child = run([], settings, { buffer: { stdout: false } });
     const url = await new Promise((resolve, reject) => {
