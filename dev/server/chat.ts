@@ -31,7 +31,7 @@ export function scriptedChat(): ChatSource {
     },
     app: {
       mayReturnTo: isAppOrBrowserBuild,
-      badges: () => Promise.resolve(BADGE_ART),
+      badges: () => Promise.resolve([BADGE_ART]),
       consentUrl: (state, redirectUri) => `${redirectUri}?code=scripted&state=${state}`,
       exchange: () => Promise.resolve({ userId: "1", login: "sample_streamer", tokens: TOKENS }),
       refresh: () => Promise.resolve(TOKENS),

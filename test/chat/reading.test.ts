@@ -122,7 +122,7 @@ test("the newest events are there at the next launch, and only for their own acc
 
 test("a change of channel reaches a device on another process, and leaves nothing of the old one", async () => {
   const { streamer } = await goLive();
-  const device = await openDevice(await server.startTwin(), streamer);
+  const device = await openDevice(await server.startTwin({ chatSource: twitch.source() }), streamer);
   twitch.say("pike", "old channel", { bits: 1 });
   await device.next("event");
 

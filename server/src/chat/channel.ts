@@ -1,25 +1,27 @@
-import {
-  isRemovedBy,
-  type BadgeArt,
-  type ChatErrorFrame,
-  type ChatFrame,
-  type ChatMessage,
-  type ChatStatus,
-  type Removal,
-  type StreamEvent,
+import type {
+  BadgeArt,
+  ChatErrorFrame,
+  ChatFrame,
+  ChatStatus,
+  Removal,
+  StreamEvent,
 } from "@scenelamp/contract/chat";
 import type { FastifyBaseLogger } from "fastify";
+import { createBacklog } from "./backlog";
 import type { EventLog } from "./eventLog";
 import type { ChannelListener, ChatSource, Stop } from "./source";
 
-/** Fills a screen, and even as walls of emotes stays far below what a client may have unsent. */
-const REPLAYED_MESSAGES = 60;
 const REPLAYED_REMOVALS = 200;
 
 const TROUBLES = {
   interrupted: "The connection to Twitch is down. The server keeps trying.",
   unknownChannel: "Twitch has no chat for this channel.",
 };
+
+const badgeFrame = (sets: BadgeArt[]): ChatFrame => ({
+  type: "chatBadges",
+  badges: Object.assign({}, ...sets) as BadgeArt,
+});
 
 interface ChannelNeeds {
   source: ChatSource;
@@ -31,16 +33,16 @@ interface ChannelNeeds {
 
 /** One channel's chat as it comes in, with enough of its past for a device that joins or returns. */
 export function createChannel(name: string, { source, log, events, tell, onChange }: ChannelNeeds) {
+  const backlog = createBacklog();
   let feed: ChatStatus["feed"] = "joining";
   let id: string | undefined;
-  let messages: ChatMessage[] = [];
   let removals: Removal[] = [];
-  let badges: BadgeArt | undefined;
+  let badges: BadgeArt[] | undefined;
   let stopReading: Stop | undefined;
 
   async function loadBadges(channelId: string) {
     badges = await source.app?.badges(channelId);
-    if (badges && stopReading) tell({ type: "chatBadges", badges });
+    if (badges && stopReading) tell(badgeFrame(badges));
   }
 
   function addEvent(event: StreamEvent) {
@@ -60,12 +62,12 @@ export function createChannel(name: string, { source, log, events, tell, onChang
       onChange();
     },
     message(message) {
-      if (messages.some((known) => known.id === message.id)) return;
-      messages = [...messages, message].slice(-REPLAYED_MESSAGES);
+      if (backlog.has(message.id)) return;
+      backlog.add(message);
       tell({ type: "chat", ...message });
     },
     removal(removal) {
-      messages = messages.filter((message) => !isRemovedBy(removal, message));
+      backlog.remove(removal);
       removals = [...removals, removal].slice(-REPLAYED_REMOVALS);
       tell({ type: "chatRemoved", ...removal });
     },
@@ -78,9 +80,10 @@ export function createChannel(name: string, { source, log, events, tell, onChang
     feed: () => feed,
     addEvent,
     saveEvents: events.save,
+    hasUnsavedEvents: () => !events.isSaved(),
     past: (): ChatFrame[] => [
-      ...(badges ? [{ type: "chatBadges", badges } as const] : []),
-      { type: "chatHistory", messages, removals, events: events.recent() },
+      ...(badges ? [badgeFrame(badges)] : []),
+      { type: "chatHistory", messages: backlog.messages(), removals, events: events.recent() },
     ],
     start: () => void (stopReading = source.read(name, listener)),
     stop() {

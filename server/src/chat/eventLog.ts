@@ -19,6 +19,7 @@ export async function openEventLog(db: Database, accountId: string, channel: str
 
   return {
     recent: () => events,
+    isSaved: () => events === saved,
 
     /** Gives false for a repeat, and for what is older than all that is kept. */
     add(event: StreamEvent) {

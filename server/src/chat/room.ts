@@ -95,14 +95,14 @@ export function createRoom(accountId: string, { db, clock, log, settings, source
         audience.add(client);
         client.onClose(() => audience.delete(client));
       }),
+    needsUpkeep: (now: number) => (grant && now >= validateAt) || channel?.hasUnsavedEvents(),
     upkeep: () => Promise.all([validateIfDue(), channel?.saveEvents()]),
     close: () =>
       inTurn(async () => {
         const closed = channel;
         channel = grant = undefined;
         follows.stop();
-        closed?.stop();
-        await closed?.saveEvents();
+        await closed?.saveEvents().finally(closed.stop);
       }),
   };
 }

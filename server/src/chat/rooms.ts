@@ -39,20 +39,22 @@ export function manageRooms(app: App, needs: RoomNeeds) {
     await tenancy?.room.close().catch(warn);
   }
 
-  async function keepUp(accountId: string, { room, devices, lastLeftAt, isOutOfDate }: Tenancy) {
-    if (devices === 0 && clock.now().getTime() - lastLeftAt >= LINGER_MS) return close(accountId);
+  async function keepUp(accountId: string, { room, isOutOfDate }: Tenancy) {
     if (isOutOfDate) await reload(accountId);
     await room.upkeep();
   }
 
   repeat(app, UPKEEP_MS, () => {
-    for (const [accountId, tenancy] of tenancies) {
-      if (busy.has(tenancy)) continue;
+    const now = clock.now().getTime();
+    tenancies.forEach((tenancy, accountId) => {
+      if (busy.has(tenancy)) return;
+      if (tenancy.devices === 0 && now - tenancy.lastLeftAt >= LINGER_MS) return void close(accountId);
+      if (!tenancy.isOutOfDate && !tenancy.room.needsUpkeep(now)) return;
       busy.add(tenancy);
       void keepUp(accountId, tenancy)
         .catch(warn)
         .finally(() => busy.delete(tenancy));
-    }
+    });
   });
   settings.onChange(({ accountId }) => reload(accountId));
   for (const topic of [linkChanged, accountChanged])

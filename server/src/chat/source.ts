@@ -48,7 +48,8 @@ export interface FollowListener {
 
 /** What takes an application registered with Twitch. */
 export interface TwitchApp {
-  badges(channelId: string): Promise<BadgeArt>;
+  /** Later sets replace badges of earlier ones. They come apart because all channels share the large first one. */
+  badges(channelId: string): Promise<BadgeArt[]>;
   /** Whether the browser may be sent there after the consent page. */
   mayReturnTo(url: string): boolean;
   consentUrl(state: string, redirectUri: string): string;

@@ -9,10 +9,14 @@ const httpErrorSchema = z.object({ statusCode: z.number() });
 export const statusOf = (error: unknown) => httpErrorSchema.safeParse(error).data?.statusCode;
 
 /** Gives a twurple call a time limit, and an error that is safe to log. */
-export function guarded<Result>(what: string, call: Promise<Result>): Promise<Result> {
+export function guarded<Result>(
+  what: string,
+  call: Promise<Result>,
+  limitMs = CALL_TIMEOUT_MS,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
     const fail = (why: string | number) => reject(new Error(`Twitch could not ${what} (${why}).`));
-    const timer = setTimeout(() => fail("timed out"), CALL_TIMEOUT_MS);
+    const timer = setTimeout(() => fail("timed out"), limitMs);
     void call
       .then(resolve, (error) => fail(statusOf(error) ?? "no answer"))
       .finally(() => clearTimeout(timer));

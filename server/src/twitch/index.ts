@@ -1,8 +1,8 @@
 import type { ChatSource } from "../chat/source";
-import { TWITCH_ADDRESSES } from "./addresses";
+import type { TwitchAddresses } from "./addresses";
 import { createBadgeReader } from "./badges";
 import { watchFollows } from "./follows";
-import { readChannel } from "./irc";
+import { createChannelReader } from "./irc";
 import { createOAuth } from "./oauth";
 import { createPoster } from "./posting";
 import type { TwitchCredentials } from "./settings";
@@ -11,10 +11,10 @@ export { twitchSettingsSchema } from "./settings";
 
 export function createTwitchSource(
   credentials: TwitchCredentials | null,
-  addresses = TWITCH_ADDRESSES,
+  addresses: TwitchAddresses,
 ): ChatSource {
   return {
-    read: (channel, listener) => readChannel(addresses, channel, listener),
+    read: createChannelReader(addresses),
     app: credentials && {
       ...createOAuth(credentials, addresses),
       badges: createBadgeReader(credentials),

@@ -1,6 +1,9 @@
 import { CREDENTIALS, failure } from "./oauth";
 import { channelWithId, idOf } from "./users";
 
+/** Twitch has hundreds of global badges, most of them for past events. */
+const EVENT_BADGES = Array.from({ length: 300 }, (_, index) => [`event-${index}`, "1", `Event ${index}`]);
+
 /** The Helix calls that the server makes, at the paths where twurple looks for a mock. */
 export function createHelix({ url, oauth, irc, eventSub }) {
   const posts = [];
@@ -42,6 +45,7 @@ export function createHelix({ url, oauth, irc, eventSub }) {
           ["broadcaster", "1", "Broadcaster"],
           ["moderator", "1", "Moderator"],
           ["subscriber", "0", "Subscriber"],
+          ...EVENT_BADGES,
         ),
       ),
       "GET /mock/chat/badges": authorized(() => badges(["subscriber", "0", "Lamplighter"])),

@@ -3,12 +3,13 @@ import { text } from "node:stream/consumers";
 import { WebSocketServer } from "ws";
 import { createTwitchSource } from "../../../server/src/twitch";
 import { listenOnLoopback } from "../loopback";
+import { fakeAddresses } from "./addresses";
 import { createEventSub } from "./eventSub";
 import { createHelix } from "./helix";
 import { createIrc } from "./irc";
 import { createOAuth, CREDENTIALS, failure } from "./oauth";
 
-export { OTHER_CHANNEL, STREAMER } from "./users";
+export { CROWD, OTHER_CHANNEL, STREAMER } from "./users";
 
 const ART =
   '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" fill="teal"/></svg>';
@@ -17,6 +18,7 @@ const ROUTES = {
   token: "POST /auth/token",
   revoke: "POST /auth/revoke",
   validate: "GET /auth/validate",
+  globalBadges: "GET /mock/chat/badges/global",
   followers: "GET /mock/channels/followers",
 };
 
@@ -66,21 +68,13 @@ export async function startFakeTwitch() {
     (pathname === "/irc" ? irc : eventSub).accept(socket, Object.fromEntries(searchParams));
   });
 
-  const addresses = {
-    // twurple appends its own port, which the question mark turns into a query.
-    irc: { hostName: `127.0.0.1:${port}/irc?`, ssl: false },
-    consent: `${url}/auth/authorize`,
-    posts: `${url}/mock/chat/messages`,
-    emotes: `${url}/art`,
-  };
-
   return {
     ...oauth.controls,
     ...irc.controls,
     ...eventSub.controls,
     ...helix.controls,
     /** The real adapter, aimed at this fake. With null it is that of a server without credentials. */
-    source: (credentials = CREDENTIALS) => createTwitchSource(credentials, addresses),
+    source: (credentials = CREDENTIALS) => createTwitchSource(credentials, fakeAddresses(port)),
     calls: (route) => requests.filter((made) => made === ROUTES[route]).length,
     failNext: (route, status, message = "") => nextAnswers.set(ROUTES[route], () => failure(status, message)),
     stallNext: (route) => nextAnswers.set(ROUTES[route], () => new Promise(() => {})),

@@ -3,6 +3,7 @@ import { nextStamp } from "./stamps";
 import { channelWithId, idOf, STREAMER } from "./users";
 
 const HOST = "tmi.twitch.tv";
+const JOIN_LIMIT = { count: 20, perMs: 10_000 };
 const ESCAPES = { " ": "\\s", ";": "\\:", "\\": "\\\\" };
 
 const tagged = (tags) =>
@@ -12,21 +13,27 @@ const tagged = (tags) =>
 
 /** Twitch's IRC over WebSocket, as an anonymous reader meets it. */
 export function createIrc() {
+  /** Each open connection's channels. */
   const readers = new Map();
   let joins = 0;
 
   function accept(socket) {
+    const channels = new Set();
+    const attempts = [];
     let nick = "*";
     const reply = (...lines) => socket.send(lines.map((line) => `${line}\r\n`).join(""));
 
     function join(room) {
       const channel = room.slice(1);
+      attempts.push(Date.now());
+      if (attempts.filter((at) => at > Date.now() - JOIN_LIMIT.perMs).length > JOIN_LIMIT.count) return;
       if (!channelWithId(idOf(channel)))
         return reply(
           `@msg-id=msg_channel_suspended :${HOST} NOTICE ${room} :This channel does not exist or has been suspended.`,
         );
+      if (channels.has(channel)) return;
       joins++;
-      readers.set(socket, channel);
+      channels.add(channel);
       const modes = {
         "emote-only": 0,
         "followers-only": -1,
@@ -38,6 +45,11 @@ export function createIrc() {
       reply(`:${nick}!${nick}@${nick}.${HOST} JOIN ${room}`, `${tagged(modes)} :${HOST} ROOMSTATE ${room}`);
     }
 
+    function part(room) {
+      if (channels.delete(room.slice(1))) reply(`:${nick}!${nick}@${nick}.${HOST} PART ${room}`);
+    }
+
+    readers.set(socket, channels);
     socket.on("close", () => readers.delete(socket));
     socket.on("message", (data) => {
       const [command, first, ...rest] = String(data).trim().replace(" :", " ").split(" ");
@@ -46,6 +58,7 @@ export function createIrc() {
       if (command === "CAP" && first === "REQ") reply(`:${HOST} CAP * ACK :${rest.join(" ")}`);
       if (command === "PING") reply(`:${HOST} PONG ${HOST} :${first}`);
       if (command === "JOIN") join(first);
+      if (command === "PART") part(first);
       if (command === "NICK") {
         nick = first;
         reply(`:${HOST} 001 ${nick} :Welcome, GLHF!`, `:${HOST} 004 ${nick} :-`, `:${HOST} 376 ${nick} :>`);
@@ -56,7 +69,7 @@ export function createIrc() {
   function broadcast(from, command, text, { channel = STREAMER, ...tags }) {
     const allTags = tagged({ "room-id": idOf(channel), "tmi-sent-ts": nextStamp(), ...tags });
     const line = `${allTags} :${from} ${command} #${channel}${text ? ` :${text}` : ""}\r\n`;
-    for (const [socket, joined] of readers) if (joined === channel) socket.send(line);
+    for (const [socket, joined] of readers) if (joined.has(channel)) socket.send(line);
     return tags.id;
   }
 
@@ -105,8 +118,9 @@ export function createIrc() {
         broadcast(HOST, "CLEARCHAT", login, { "ban-duration": 600, "target-user-id": idOf(login) }),
       ban: (login) => broadcast(HOST, "CLEARCHAT", login, { "target-user-id": idOf(login) }),
       clearChat: () => broadcast(HOST, "CLEARCHAT", "", {}),
-      /** The channel of each open connection. */
-      readers: () => [...readers.values()],
+      /** A channel for each connection that reads it. */
+      readers: () => [...readers.values()].flatMap((channels) => [...channels]),
+      ircSockets: () => readers.size,
       joins: () => joins,
       restartIrc() {
         for (const socket of readers.keys()) {
