@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { radius, space, themedStyles, TOUCH_SIZE, useColors } from "../../app/theme";
@@ -7,6 +8,8 @@ import { Label } from "../../components/Label";
 import type { Action } from "../../components/Placeholder";
 import { useLink, useObs } from "../obs";
 import { useStoppedLink } from "./useStoppedLink";
+
+const LINGER_MS = 600;
 
 interface BannerCardProps {
   /** Without an icon it shows a spinner. */
@@ -37,14 +40,26 @@ function BannerCard({ icon, title, detail, action }: BannerCardProps) {
   );
 }
 
+/** Stays true a moment longer, so that a tap meant for Retry cannot land on Transition or a tile beneath. */
+function useLingering(isRetrying: boolean) {
+  const [lingers, setLingers] = useState(false);
+  if (isRetrying && !lingers) setLingers(true);
+  useEffect(() => {
+    if (isRetrying || !lingers) return;
+    const timer = setTimeout(() => setLingers(false), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [isRetrying, lingers]);
+  return lingers;
+}
+
 /** Why the controls are grey. A card to lay over the last state, so that nothing shifts. */
 export function LinkBanner() {
   const { t } = useTranslation();
   const { retryNow } = useObs();
   const status = useLink((link) => link.status);
   const stopped = useStoppedLink();
+  const showsRetry = useLingering(status === "reconnecting" || status === "connecting");
 
-  if (status === "ready" || status === "idle") return null;
   if (stopped) {
     return (
       <>
@@ -58,6 +73,7 @@ export function LinkBanner() {
       <BannerCard title={t("connections.link.switching")} detail={t("connections.link.switchingDetail")} />
     );
   }
+  if (!showsRetry) return null;
   return (
     <BannerCard
       title={t("connections.link.reconnecting")}
