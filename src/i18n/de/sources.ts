@@ -21,7 +21,7 @@ export const sources: typeof english = {
   gone: "Fehlt in {{place}}",
   timing: { atOnce: "Sofort auf Sendung", waits: "Erst mit Übergang", stillOnAir: "Noch auf Sendung" },
   blackedOut: "Nicht zu sehen: OBS zeigt wohl Schwarz",
-  deletedOnAir: "In OBS gelöscht, aber bis zum nächsten Übergang zu sehen",
+  deletedOnAir: "Eine gelöschte Szene ist noch zu sehen",
   unairedEdits: "Zeigt noch nicht gesendete Änderungen",
   loading: "Quellen werden gelesen …",
   none: "Diese Szene ist leer",

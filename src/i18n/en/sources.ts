@@ -19,7 +19,7 @@ export const sources = {
   gone: "Gone from {{place}}",
   timing: { atOnce: "On air at once", waits: "Waits for transition", stillOnAir: "Viewers still see it" },
   blackedOut: "Viewers don’t see this. OBS seems faded to black",
-  deletedOnAir: "Deleted in OBS, but viewers see it until the next transition",
+  deletedOnAir: "Viewers see a deleted scene until the next transition",
   unairedEdits: "This picture has edits that viewers don’t see yet",
   loading: "Reading sources…",
   none: "This scene is empty",
