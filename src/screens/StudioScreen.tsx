@@ -41,7 +41,7 @@ export function StudioScreen() {
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.fill}
+          style={[styles.fill, isLandscape && styles.scrollerBeside]}
           contentContainerStyle={[styles.panels, isLandscape && styles.panelsBeside]}
         >
           <Panel testID="scenes-panel" inline>
@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
   away: { height: 0, padding: 0, marginBottom: space.md, overflow: "hidden" },
   stageAbove: { padding: space.md },
   stageBeside: { flex: 1, justifyContent: "center", padding: space.md, paddingRight: 0 },
+  // As wide as on the smallest upright phone, which the panels are laid out for.
+  scrollerBeside: { minWidth: 360 },
   panels: { gap: space.md, padding: space.md, paddingTop: 0 },
   panelsBeside: { paddingTop: space.md },
   mixer: { height: 250 },
