@@ -6,6 +6,7 @@ const ROOMY_GAP = 8;
 const TIGHT_GAP = 4;
 const NARROWEST_SCENES = 52;
 const SHORTEST_CELL = 64;
+const TABLET_CELL = 96;
 const TALLEST_CELL = 132;
 const SIDE_KEYS_WIDTH = 176;
 
@@ -29,7 +30,8 @@ export function deckGeometry(screen: DeckScreen, layout: Pick<General, "columns"
   const scenesWidth = Math.min(wantedScenes, Math.max(NARROWEST_SCENES, roomAt(gap) - gridNeeds(gap)));
   const gridWidth = roomAt(gap) - scenesWidth;
   // Sideways there are up to twice the columns, so that tiles keep about their size.
-  const sidewaysColumns = Math.min(2 * layout.columns, Math.floor((gridWidth + gap) / (SHORTEST_CELL + gap)));
+  const narrowest = isTablet ? TABLET_CELL : SHORTEST_CELL;
+  const sidewaysColumns = Math.min(2 * layout.columns, Math.floor((gridWidth + gap) / (narrowest + gap)));
   const columns = Math.max(layout.columns, isLandscape ? sidewaysColumns : 0);
   const cellWidth = (gridWidth + gap) / columns - gap;
   const cellHeight = Math.round(Math.min(TALLEST_CELL, Math.max(SHORTEST_CELL, cellWidth * 1.1)));
