@@ -8,6 +8,7 @@ import { STREAMER } from "../support/twitch";
 import { startChatServer } from "../support/twitch/chatServer";
 import { test as journey } from "./fixtures/app";
 import { openTab } from "./steps/navigation";
+import { closeSheet } from "./steps/sheets";
 import { openAsStreamer } from "./steps/streamer";
 
 const test = journey.extend({
@@ -59,7 +60,7 @@ test("a streamer sets a channel, reads chat, connects Twitch and posts a quick m
     twitch.follow("newcomer");
     await button(page, "Latest event: newcomer followed").tap();
     await expect(page.getByText("gifted 50 subs")).toBeVisible();
-    await button(page, "Close").last().tap();
+    await closeSheet(page);
   });
 
   await test.step("a chip posts once, and its message appears once", async () => {

@@ -13,6 +13,7 @@ import { test } from "./fixtures/app";
 import { addSoundByBrowsing, pairThroughForm } from "./steps/companion";
 import { connectThroughForm } from "./steps/connect";
 import { goBack, openTab } from "./steps/navigation";
+import { closeSheet } from "./steps/sheets";
 
 test("pairs with the real companion, controls its music, plays a sound and outlasts its quitting", async ({
   page,
@@ -102,7 +103,7 @@ test("a phone pairs by typed address, opens favourite and typed links, and unpai
   await button(page, "Open on the PC").click();
   await expect.poll(() => pc.desktop.opened.slice(1)).toEqual(["https://example.org/rules"]);
   await expect(button(page, "Open on the PC")).toBeEnabled();
-  await button(topSheet(page), "Close").last().click();
+  await closeSheet(page);
 
   await openTab(page, "Settings");
   await button(page, "Unpair PC").click();

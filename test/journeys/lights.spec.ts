@@ -7,6 +7,7 @@ import { startFakeObs } from "../support/obs";
 import { test } from "./fixtures/app";
 import { connectThroughForm } from "./steps/connect";
 import { openTab } from "./steps/navigation";
+import { closeSheet } from "./steps/sheets";
 
 test("pairs a bridge by its button, dims and switches, rides out an outage and unpairs", async ({
   page,
@@ -45,7 +46,7 @@ test("pairs a bridge by its button, dims and switches, rides out an outage and u
     // It has this role once it has faded in, and only then its true contrast.
     await expect(page.getByRole("dialog")).toBeVisible();
     expect(await violationsOn(page, { within: "[role=dialog]", tags: WCAG_AA })).toEqual([]);
-    await button(page, "Close").tap();
+    await closeSheet(page);
     await expect(card).toContainText("ShelfLights · 100%");
     await toggle(card, "Switch Shelf").tap();
     await expect.poll(() => bridge.stateOf("Shelf").on).toBe(false);

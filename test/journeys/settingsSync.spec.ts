@@ -63,7 +63,7 @@ test("links sync between two devices: added, edited, reordered, deleted and made
   await button(tablet, "Delete Ranks").tap();
   await button(tablet, "Undo").tap();
   await button(tablet, "Delete example.org").tap();
-  await tablet.getByTestId("toast").filter({ hasText: "Deleted" }).getByLabel("Dismiss").tap();
+  await tablet.getByTestId("toast").filter({ hasText: "example.org" }).getByLabel("Dismiss").tap();
   await expect(rows(phone)).toHaveText([/Ranks/]);
 });
 
