@@ -22,9 +22,8 @@ export function databaseUrl(name: string) {
   const file = join(CHECKOUT, ".env");
   const saved: { DATABASE_URL?: string } = existsSync(file) ? parseEnv(readFileSync(file, "utf8")) : {};
   const given: { DATABASE_URL?: string } = { ...saved, ...process.env };
-  const url = new URL(given.DATABASE_URL || localServer());
-  url.pathname = name;
-  return url.href;
+  // Not by `URL`, which refuses a Unix socket's address that has a user and no host.
+  return (given.DATABASE_URL || localServer()).replace(/(\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
 /** Creates the database if it is new, migrates it, and gives its address. */

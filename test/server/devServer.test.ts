@@ -1,5 +1,6 @@
 import { expect, it, onTestFinished, vi } from "vitest";
 import { startDevServer } from "../../dev/server";
+import { databaseUrl } from "../../dev/server/postgres";
 import { reservePort } from "../support/loopback";
 import { dropDatabase, newDatabaseName } from "../support/server/database";
 import { deletion } from "../support/server/edits";
@@ -32,4 +33,14 @@ it("says which address it tried and what to do when PostgreSQL does not answer",
   vi.stubEnv("DATABASE_URL", `postgres://someone@${address}/any`);
   onTestFinished(() => vi.unstubAllEnvs());
   await expect(startDevServer()).rejects.toThrow(new RegExp(`${address}[^]*createuser --createdb`));
+});
+
+it.each([
+  ["postgres://me:p%2Fw@db:5433/live?sslmode=require", "postgres://me:p%2Fw@db:5433/own?sslmode=require"],
+  ["postgres://me@/live?host=/var/run/postgresql", "postgres://me@/own?host=/var/run/postgresql"],
+  ["postgresql://db", "postgresql://db/own"],
+])("makes its own database on the server of %s", (given, own) => {
+  vi.stubEnv("DATABASE_URL", given);
+  onTestFinished(() => vi.unstubAllEnvs());
+  expect(databaseUrl("own")).toBe(own);
 });
