@@ -35,6 +35,7 @@ export async function installServer(entry = undefined) {
       cwd: tmpdir(),
       env: { ...env, ...settings },
       reject: false,
+      forceKillAfterDelay: false,
       ...options,
     });
     children.push(child);
