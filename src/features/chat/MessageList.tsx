@@ -1,5 +1,4 @@
-import type { ChatMessage } from "@scenelamp/contract/chat";
-import { useCallback, useEffect, useMemo, useRef, type ReactNode } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
 import { radius, space, themedStyles } from "../../app/theme";
@@ -8,6 +7,7 @@ import { Label } from "../../components/Label";
 import { Tappable } from "../../components/Tappable";
 import { useChat, useVisibleChat } from "./hooks";
 import { MessageRow } from "./MessageRow";
+import { createRowKeys, type KeyedMessage } from "./rowKeys";
 
 const HOLD_FROM_OFFSET = 12;
 const COUNTED_AT_MOST = 99;
@@ -22,18 +22,19 @@ export function MessageList({ size, empty }: MessageListProps) {
   const styles = useStyles();
   const { setHeld } = useChat();
   const { messages, held, badges, status } = useVisibleChat();
-  const list = useRef<FlatList<ChatMessage>>(null);
+  const list = useRef<FlatList<KeyedMessage>>(null);
   const channel = status?.channel ?? "";
   const shown = held?.messages ?? messages;
-  const newestFirst = useMemo(() => [...shown].reverse(), [shown]);
+  const [withKeys] = useState(createRowKeys);
+  const newestFirst = useMemo(() => withKeys(shown).reverse(), [withKeys, shown]);
   const isEmpty = shown.length === 0;
 
   // A list that goes takes its scroll position with it.
   useEffect(() => () => setHeld(false), [setHeld, isEmpty]);
 
   const renderMessage = useCallback(
-    ({ item }: { item: ChatMessage }) => (
-      <MessageRow message={item} channel={channel} badgeArt={badges} size={size} />
+    ({ item }: { item: KeyedMessage }) => (
+      <MessageRow message={item.message} channel={channel} badgeArt={badges} size={size} />
     ),
     [channel, badges, size],
   );
