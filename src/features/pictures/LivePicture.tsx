@@ -49,6 +49,8 @@ export const LivePicture = memo(function LivePicture({
           accessibilityLabel=""
           contentFit={fit}
           cachePolicy="none"
+          // iOS shrinks on the main thread. Only a thumbnail gains by it, when it shares a monitor's frame.
+          allowDownscaling={kind === "thumbnail"}
           transition={0}
           loading="eager"
           style={StyleSheet.absoluteFill}
