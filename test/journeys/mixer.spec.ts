@@ -68,7 +68,7 @@ test("on a phone, meters flow only in view, and a missing microphone is picked b
 
   await openTab(page, "Studio");
   await expect(page.getByRole("switch", { name: "Mute Webcam" })).toBeChecked();
-  expect(wantsMeters).toBe(false);
+  await expect.poll(() => wantsMeters).toBe(false);
   await fader(page, "Desktop Audio").scrollIntoViewIfNeeded();
   await expect.poll(() => lookOfMeter(page, "Desktop Audio")).toBe("green");
   await page.getByRole("heading", { name: "Scenes" }).scrollIntoViewIfNeeded();
