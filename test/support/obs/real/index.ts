@@ -3,7 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
-import { dialObs, type ObsSession } from "../../../../src/features/obs";
+import { dialObs, ObsStatus, type ObsRefusal, type ObsSession } from "../../../../src/features/obs";
 import { reservePort } from "../../loopback";
 import { TEST_CANVAS } from "../collections";
 import type { ObsHandle, ObsOptions } from "../handle";
@@ -32,6 +32,13 @@ export async function startRealObs(options: ObsOptions = {}) {
   async function open() {
     running = await launchObs({ home, display: display.name, port, password });
     session = await dialObs(endpoint);
+    // From version 30 it listens before it has loaded.
+    const refusal = () =>
+      session.call("GetVersion").then(
+        () => null,
+        ({ code }: ObsRefusal) => code,
+      );
+    while ((await refusal()) === ObsStatus.notReady) await sleep(50);
   }
 
   async function quit() {
