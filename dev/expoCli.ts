@@ -1,5 +1,6 @@
 import { copyFileSync, mkdirSync } from "node:fs";
 import { createRequire } from "node:module";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { execa } from "execa";
 
@@ -20,6 +21,10 @@ export function runExpo(cwd: string, args: string[]) {
     },
   });
 }
+
+/** On every core, where Metro by itself would use one of two. */
+export const exportBundles = (cwd: string, args: string[]) =>
+  runExpo(cwd, ["export", "--max-workers", String(availableParallelism()), ...args]);
 
 /** Skia's web build would otherwise be fetched from a CDN. */
 export function publishSkiaEngine() {

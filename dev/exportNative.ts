@@ -1,10 +1,9 @@
-import { ROOT_FOLDER, runExpo } from "./expoCli";
+import { exportBundles, ROOT_FOLDER } from "./expoCli";
 
 // The Hermes compiler ships for Linux on x64 only.
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
 
-await runExpo(ROOT_FOLDER, [
-  "export",
+await exportBundles(ROOT_FOLDER, [
   "-p",
   "ios",
   "-p",
