@@ -134,6 +134,17 @@ test.each([
   expect(uriOf("Gameplay")).toBe(uri);
 });
 
+test("on a slow link the sharp picture is asked for as soon as OBS has answered the tap", async () => {
+  const { pictures, scenes, countOf } = await start(() => 200);
+  pictures.watch(monitor("Starting Soon"));
+  await pass(500);
+  pictures.expectTap("Gameplay");
+  void scenes.pick("Gameplay");
+  await pass(50);
+  pictures.watch(monitor("Gameplay"));
+  expect(countOf("Gameplay")).toBe(1);
+});
+
 test("a source that a script toggles without pause still leaves OBS a rest between screenshots", async () => {
   const { pictures, log } = await start();
   pictures.watch(monitor("Gameplay"));

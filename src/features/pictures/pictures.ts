@@ -27,6 +27,7 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
   const outdated = new Set<string>();
   let isShooting = false;
   let restUntil = 0;
+  let lastShotEndedAt = 0;
   let monitorShotMs = Infinity;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -63,7 +64,8 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
       ignoreObsFailure(error);
     } finally {
       isShooting = false;
-      restUntil = Math.max(restUntil, Date.now() + REST_MS);
+      lastShotEndedAt = Date.now();
+      restUntil = Math.max(restUntil, lastShotEndedAt + REST_MS);
       wakeIn(0);
     }
   }
@@ -94,8 +96,12 @@ export function createPictures({ obs, foreground, onDispose }: Core & { obs: Obs
     if (frame) frames.setState((all) => withEntry(withoutEntry(all, oldSceneName), sceneName, frame), true);
   });
   obs.store.subscribe(advance);
-  // Not at once: the command's result decides which picture is needed most.
-  obs.commandsInFlight.subscribe(() => wakeIn(0));
+  obs.commandsInFlight.subscribe(() => {
+    // The expected tap has come, so its pause is over.
+    restUntil = lastShotEndedAt + REST_MS;
+    // Not at once: the command's result decides which picture is needed most.
+    wakeIn(0);
+  });
   onDispose(foreground.subscribe(advance));
   onDispose(() => clearTimeout(timer));
 
